@@ -1,0 +1,88 @@
+import { toConakryDate } from "@kolikry/domain";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Keyboard, Platform, StyleSheet } from "react-native";
+import { COLORS } from "../constants/theme.js";
+import { useDeviceComponents } from "../hooks/useDeviceComponents.js";
+import { useFormatters } from "../hooks/useFormatters.js";
+import { AppText } from "./AppText.js";
+import { Button } from "./Button.js";
+import { Field } from "./Field.js";
+import { FieldPill } from "./FieldPill.js";
+import { Icon } from "./Icon.js";
+import { Touchable } from "./Touchable.js";
+
+/** `value`, `minimumDate`, `maximumDate` and the argument of `onChange` are YYYY-MM-DD dates. */
+export function DateField({
+  label,
+  value,
+  onChange,
+  error,
+  hint,
+  minimumDate,
+  maximumDate,
+  style,
+}) {
+  const { t, i18n } = useTranslation();
+  const { formatDate } = useFormatters();
+  const { DatePicker } = useDeviceComponents();
+  const [isPicking, setIsPicking] = useState(false);
+  // Android's picker is a dialog that reports once. iOS's is an inline wheel that reports each turn.
+  const isDialog = Platform.OS === "android";
+  const pickerDate = value || toConakryDate(Date.now());
+  const text = value ? formatDate(value) : t("fields.chooseDate");
+
+  function togglePicker() {
+    Keyboard.dismiss();
+    setIsPicking(!isPicking);
+  }
+
+  function confirmDate(date) {
+    setIsPicking(false);
+    onChange(date);
+  }
+
+  return (
+    <Field label={label} error={error} hint={hint} style={style}>
+      <Touchable
+        accessibilityLabel={label}
+        aria-valuetext={text}
+        aria-expanded={isPicking}
+        onPress={togglePicker}
+      >
+        <FieldPill icon="calendar" isFocused={isPicking} hasError={Boolean(error)}>
+          <AppText
+            variant="input"
+            color={value ? COLORS.text : COLORS.placeholder}
+            style={styles.value}
+          >
+            {text}
+          </AppText>
+          <Icon name={isPicking ? "chevron-up" : "chevron-down"} color={COLORS.placeholder} />
+        </FieldPill>
+      </Touchable>
+      {isPicking && (
+        <DatePicker
+          value={pickerDate}
+          minimumDate={minimumDate}
+          maximumDate={maximumDate}
+          language={i18n.language}
+          onChange={isDialog ? confirmDate : onChange}
+          onDismiss={() => setIsPicking(false)}
+        />
+      )}
+      {isPicking && !isDialog && (
+        <Button
+          label={t("common.done")}
+          variant="secondary"
+          isCompact
+          onPress={() => confirmDate(pickerDate)}
+        />
+      )}
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  value: { flex: 1 },
+});

@@ -1,0 +1,51 @@
+import { StyleSheet, View } from "react-native";
+import { COLORS, RADII, SPACING } from "../constants/theme.js";
+import { AppText } from "./AppText.js";
+import { Field } from "./Field.js";
+import { Icon } from "./Icon.js";
+import { Touchable } from "./Touchable.js";
+
+/** A row of radio tiles. `options` are `{value, label, icon, iconColor}`. */
+export function OptionPicker({ label, options, value, onChange, error, style }) {
+  return (
+    <Field label={label} error={error} style={style}>
+      <View accessibilityRole="radiogroup" accessibilityLabel={label} style={styles.options}>
+        {options.map((option) => (
+          <Touchable
+            key={option.value}
+            accessibilityRole="radio"
+            accessibilityLabel={option.label}
+            aria-checked={option.value === value}
+            onPress={() => onChange(option.value)}
+            style={[styles.option, option.value === value && styles.selected]}
+          >
+            <Icon name={option.icon} size={26} color={option.iconColor} />
+            <AppText variant="label" align="center">
+              {option.label}
+            </AppText>
+            {option.value === value && (
+              <Icon name="check-circle" size={16} color={COLORS.brandText} style={styles.check} />
+            )}
+          </Touchable>
+        ))}
+      </View>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  options: { flexDirection: "row", gap: SPACING.sm },
+  option: {
+    flex: 1,
+    alignItems: "center",
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.xxs,
+    paddingVertical: SPACING.md,
+    borderWidth: 1.5,
+    borderColor: COLORS.border,
+    borderRadius: RADII.option,
+    backgroundColor: COLORS.surface,
+  },
+  selected: { borderColor: COLORS.brand, backgroundColor: COLORS.brandTint },
+  check: { position: "absolute", top: 6, right: 6 },
+});

@@ -1,0 +1,58 @@
+import { useContext, useEffect, useImperativeHandle, useRef, useState } from "react";
+import { Pressable, StyleSheet, TextInput } from "react-native";
+import { COLORS, SIZES, TYPOGRAPHY } from "../constants/theme.js";
+import { FocusedFieldContext } from "../context/FocusedFieldContext.js";
+import { AppText } from "./AppText.js";
+import { Field } from "./Field.js";
+import { FieldPill } from "./FieldPill.js";
+
+export function TextField({ label, icon, prefix, error, hint, onBlur, style, ref, ...inputProps }) {
+  const setFocusedField = useContext(FocusedFieldContext);
+  const [isFocused, setIsFocused] = useState(false);
+  const fieldRef = useRef(null);
+  const inputRef = useRef(null);
+  useImperativeHandle(ref, () => inputRef.current, []);
+
+  useEffect(() => {
+    if (!isFocused) return undefined;
+    setFocusedField(fieldRef.current);
+    return () => setFocusedField(null);
+  }, [isFocused, setFocusedField]);
+
+  function handleBlur() {
+    setIsFocused(false);
+    onBlur?.();
+  }
+
+  return (
+    <Field ref={fieldRef} label={label} error={error} hint={hint} style={style}>
+      <Pressable accessible={false} tabIndex={-1} onPress={() => inputRef.current.focus()}>
+        <FieldPill icon={icon} isFocused={isFocused} hasError={Boolean(error)}>
+          {prefix && <AppText variant="inputBold">{prefix}</AppText>}
+          <TextInput
+            ref={inputRef}
+            accessibilityLabel={label}
+            autoCorrect={false}
+            cursorColor={COLORS.brand}
+            placeholderTextColor={COLORS.placeholder}
+            onFocus={() => setIsFocused(true)}
+            onBlur={handleBlur}
+            style={styles.input}
+            {...inputProps}
+          />
+        </FieldPill>
+      </Pressable>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    ...TYPOGRAPHY.input,
+    flex: 1,
+    minWidth: 0,
+    minHeight: SIZES.touchTarget,
+    padding: 0,
+    color: COLORS.text,
+  },
+});

@@ -1,0 +1,13 @@
+export { default as application } from "./application.js";
+export { default as common } from "./common.js";
+export { default as delivery } from "./delivery.js";
+export { default as errors } from "./errors.js";
+export { default as fields } from "./fields.js";
+export { default as history } from "./history.js";
+export { default as home } from "./home.js";
+export { default as offer } from "./offer.js";
+export { default as profile } from "./profile.js";
+export { default as signIn } from "./signIn.js";
+export { default as support } from "./support.js";
+export { default as system } from "./system.js";
+export { default as wallet } from "./wallet.js";

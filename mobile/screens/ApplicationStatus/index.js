@@ -1,0 +1,3 @@
+export function ApplicationStatusScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function MobileMoneyScreen() {
+  return null;
+}
