@@ -1,0 +1,24 @@
+import { useEffect, useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+// Longer than a double tap, and shorter than it takes to read a new button.
+export const TAP_GUARD_DELAY_MS = 600;
+
+/**
+ * Blocks touches on `children` for TAP_GUARD_DELAY_MS after mounting and after `resetKey` changes.
+ * A touch in that interval was aimed at whatever was on screen before.
+ */
+export function TapGuard({ resetKey, style, children }) {
+  const [armedKey, setArmedKey] = useState(null);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setArmedKey(resetKey), TAP_GUARD_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [resetKey]);
+
+  return <View style={[style, armedKey !== resetKey && styles.blocked]}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  blocked: { pointerEvents: "box-only" },
+});

@@ -1,0 +1,30 @@
+import polyline from "@mapbox/polyline";
+
+function decodeRoute(kind, encodedPolyline) {
+  return { kind, points: polyline.decode(encodedPolyline).map(([lat, lon]) => ({ lat, lon })) };
+}
+
+/**
+ * Returns the `{markers, routes}` that show one `leg` of `delivery`: "pickup", "trip", "return"
+ * (back to the merchant) or "offer" (the pickup leg and the trip together).
+ */
+export function getDeliveryLayers(delivery, leg) {
+  const pickup = { kind: "pickup", point: { lat: delivery.pickupLat, lon: delivery.pickupLon } };
+  const dropOff = { kind: "dropOff", point: { lat: delivery.dropLat, lon: delivery.dropLon } };
+  switch (leg) {
+    case "offer": {
+      const approach = decodeRoute("approach", delivery.pickupPolyline);
+      const courier = { kind: "courier", point: approach.points[0] ?? pickup.point };
+      return {
+        markers: [courier, pickup, dropOff],
+        routes: [approach, decodeRoute("trip", delivery.tripPolyline)],
+      };
+    }
+    case "pickup":
+      return { markers: [pickup], routes: [decodeRoute("toPickup", delivery.pickupPolyline)] };
+    case "return":
+      return { markers: [pickup], routes: [] };
+    default:
+      return { markers: [pickup, dropOff], routes: [decodeRoute("trip", delivery.tripPolyline)] };
+  }
+}
