@@ -34,6 +34,7 @@ export default {
     confirm: "Cancel delivery",
     keep: "Keep delivering",
   },
+  supportSubject: "Question about a delivery",
   reason: "Reason",
   reasons: {
     merchant_closed: "Merchant closed",

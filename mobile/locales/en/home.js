@@ -22,10 +22,6 @@ export default {
     },
   },
   notices: {
-    draft: {
-      title: "Finish your application",
-      message: "Submit your application to start delivering.",
-    },
     pending: {
       title: "We’re checking your application",
       message: "You’ll get an SMS as soon as the team has answered.",
@@ -87,7 +83,8 @@ export default {
   },
   batteryGuide: {
     title: "Stay online with the screen off",
-    introduction:
+    iosIntroduction: "An iPhone stops sending your position once Kolikry is closed.",
+    androidIntroduction:
       "Tecno, Infinix and Itel phones stop apps to save battery. Menu names vary by model.",
     battery: {
       title: "Lift the battery restriction",

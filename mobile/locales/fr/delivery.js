@@ -34,6 +34,7 @@ export default {
     confirm: "Annuler la course",
     keep: "Continuer la course",
   },
+  supportSubject: "Question sur une course",
   reason: "Motif",
   reasons: {
     merchant_closed: "Commerce fermé",

@@ -31,10 +31,6 @@ export default {
     },
   },
   notices: {
-    draft: {
-      title: "Dossier à terminer",
-      message: "Envoyez votre dossier pour commencer à livrer.",
-    },
     pending: {
       title: "Nous vérifions votre dossier",
       message: "Vous recevrez un SMS dès que l’équipe aura répondu.",
@@ -102,7 +98,8 @@ export default {
   },
   batteryGuide: {
     title: "Rester en ligne, écran éteint",
-    introduction:
+    iosIntroduction: "Un iPhone n’envoie plus votre position quand Kolikry est fermé.",
+    androidIntroduction:
       "Les Tecno, Infinix et Itel arrêtent les applications pour économiser la batterie. Le nom des menus varie selon le modèle.",
     battery: {
       title: "Levez la restriction de batterie",

@@ -1,0 +1,85 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { AppText } from "../../../components/AppText.js";
+import { Button } from "../../../components/Button.js";
+import { ConfirmDialog } from "../../../components/ConfirmDialog.js";
+import { DeliveryLayout } from "../../../components/DeliveryLayout.js";
+import { DeliverySupportButton } from "../../../components/DeliverySupportButton.js";
+import { Destination } from "../../../components/Destination.js";
+import { IconTile } from "../../../components/IconTile.js";
+import { ParcelBadge } from "../../../components/ParcelBadge.js";
+import { TapGuard } from "../../../components/TapGuard.js";
+import { COLORS, SPACING } from "../../../constants/theme.js";
+import { useCallPhone } from "../../../hooks/useCallPhone.js";
+
+function ReturnActions({ delivery, onDismiss }) {
+  const { t } = useTranslation();
+  const callPhone = useCallPhone();
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  return (
+    <>
+      <TapGuard style={styles.buttons}>
+        <Button
+          label={t("delivery.callMerchant")}
+          icon="phone"
+          variant="secondary"
+          isCompact
+          onPress={() => callPhone(delivery.merchantPhone)}
+        />
+        <Button
+          label={t("delivery.returnParcel.done")}
+          icon="check-bold"
+          onPress={() => setIsConfirming(true)}
+        />
+      </TapGuard>
+      <ConfirmDialog
+        hasTapGuard
+        isVisible={isConfirming}
+        icon="store-check-outline"
+        title={t("delivery.returnParcel.confirmTitle")}
+        message={t("delivery.returnParcel.confirmMessage")}
+        confirmLabel={t("delivery.returnParcel.confirm")}
+        cancelLabel={t("delivery.notYet")}
+        onConfirm={() => onDismiss()}
+        onCancel={() => setIsConfirming(false)}
+      />
+    </>
+  );
+}
+
+/** A cancellation after pickup: where to take the parcel back. */
+export function ParcelReturn({ outcome: { type, delivery }, onDismiss }) {
+  const { t } = useTranslation();
+
+  return (
+    <DeliveryLayout
+      delivery={delivery}
+      leg="return"
+      title={t("delivery.returnParcel.title")}
+      subtitle={t(`delivery.returnParcel.${type}`)}
+      trailing={<IconTile icon="arrow-u-left-top" tone="brand" />}
+      footer={<ReturnActions delivery={delivery} onDismiss={onDismiss} />}
+    >
+      <AppText variant="label" color={COLORS.textMuted} style={styles.label}>
+        {t("delivery.returnParcel.destination")}
+      </AppText>
+      <Destination name={delivery.merchantName} address={delivery.pickupAddress} />
+      <ParcelBadge delivery={delivery} />
+      {type === "cancelled" && (
+        <>
+          <AppText variant="secondary" color={COLORS.textMuted}>
+            {t("delivery.returnParcel.alreadyDelivered")}
+          </AppText>
+          <DeliverySupportButton delivery={delivery} />
+        </>
+      )}
+    </DeliveryLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { gap: SPACING.md },
+  label: { marginBottom: -SPACING.sm },
+});

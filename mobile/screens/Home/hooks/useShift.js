@@ -1,0 +1,34 @@
+import { useEffect } from "react";
+import { useConnectivity } from "../../../hooks/useConnectivity.js";
+import { useCourier } from "../../../hooks/useCourier.js";
+import { useHaptics } from "../../../hooks/useHaptics.js";
+import { useOnlineSwitch } from "../../../hooks/useOnlineSwitch.js";
+import { getNoticeCode, getShiftStatus } from "../utils.js";
+
+export function useShift() {
+  const onlineSwitch = useOnlineSwitch();
+  const { data: courier } = useCourier();
+  const { isConnected } = useConnectivity();
+  const { playTap, playError } = useHaptics();
+  const { isOnline, phase, problem, goOnline, goOffline } = onlineSwitch;
+  const state = { onlineSwitch, courier, isConnected, now: Date.now() };
+
+  useEffect(() => {
+    if (problem) playError();
+  }, [problem, playError]);
+
+  function toggleOnline() {
+    playTap();
+    if (isOnline) goOffline();
+    else goOnline();
+  }
+
+  return {
+    status: getShiftStatus(state),
+    noticeCode: getNoticeCode(state),
+    isOnline,
+    isBusy: phase !== "idle",
+    isConnected,
+    toggleOnline,
+  };
+}

@@ -1,0 +1,34 @@
+import { getLicenceStatus, getOnlineRefusal } from "@kolikry/domain";
+
+// The courier's current data decides these, so a refusal from before an approval is not shown.
+const ACCOUNT_REFUSALS = ["not_approved", "licence_expired"];
+const EXPLAINED_OFFLINE_REASONS = ["position_timeout", "problem_after_pickup"];
+
+/** Returns the key of `home.status` that describes the shift. */
+export function getShiftStatus({ onlineSwitch, courier, isConnected, now }) {
+  const { isOnline, phase, trackingProblem } = onlineSwitch;
+  if (phase === "locating") return "locating";
+  if (phase === "sending") return isOnline ? "goingOffline" : "goingOnline";
+  if (!isOnline && getOnlineRefusal(courier, now)) return "blocked";
+  if (!isConnected) return "disconnected";
+  if (!isOnline) return "offline";
+  return trackingProblem ? "untracked" : "online";
+}
+
+/** Returns the code of the most urgent notice, or undefined. One at a time keeps the map visible. */
+export function getNoticeCode({ onlineSwitch, courier, now }) {
+  const { isOnline, problem, offlineReason } = onlineSwitch;
+  if (courier.status === "pending" && problem === "not_approved") return problem;
+  if (courier.status !== "approved") return courier.status;
+
+  const licenceStatus = getLicenceStatus(courier.licenceExpiry, now);
+  return [
+    licenceStatus === "expired" && "licence_expired",
+    !ACCOUNT_REFUSALS.includes(problem) && problem,
+    isOnline && onlineSwitch.trackingProblem,
+    isOnline && onlineSwitch.isForegroundOnly && "foreground_only",
+    EXPLAINED_OFFLINE_REASONS.includes(offlineReason) && offlineReason,
+    isOnline && onlineSwitch.areNotificationsBlocked && "notifications_blocked",
+    licenceStatus === "expiring" && "licence_expiring",
+  ].find(Boolean);
+}

@@ -1,0 +1,26 @@
+import { formatGnf } from "@kolikry/domain";
+import { useEffect } from "react";
+import { useTranslation } from "react-i18next";
+import { AccessibilityInfo } from "react-native";
+import { useFormatters } from "../../../hooks/useFormatters.js";
+
+/** Has the screen reader announce `offer` when it arrives, and again if it expires or is taken. */
+export function useOfferAnnouncement({ offer, status }) {
+  const { t } = useTranslation();
+  const { formatDistance } = useFormatters();
+
+  function getAnnouncement() {
+    if (!offer) return null;
+    if (status === "expired" || status === "taken") return t(`offer.${status}.title`);
+    return t("offer.announcement", {
+      earning: formatGnf(offer.delivery.earningGnf),
+      merchantName: offer.delivery.merchantName,
+      distance: formatDistance(offer.distanceToPickupMeters),
+    });
+  }
+
+  const announcement = getAnnouncement();
+  useEffect(() => {
+    if (announcement) AccessibilityInfo.announceForAccessibility(announcement);
+  }, [announcement]);
+}
