@@ -1,0 +1,5 @@
+import { useServices } from "../context/ServicesContext.js";
+
+export function useAppVersion() {
+  return useServices().config.appVersion;
+}

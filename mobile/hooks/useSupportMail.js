@@ -1,0 +1,22 @@
+import { formatPhoneNumber, formatShortId } from "@kolikry/domain";
+import { useServices } from "../context/ServicesContext.js";
+
+export function useSupportMail() {
+  const { config, device, courier } = useServices();
+
+  function formatSignature() {
+    const account = courier.getData();
+    const identifiers = account
+      ? [formatShortId(account.id), formatPhoneNumber(account.phone)]
+      : [];
+    return [`Kolikry ${config.appVersion}`, ...identifiers].join(" · ");
+  }
+
+  /** Opens the mail composer. Resolves to false if the phone has no mail app. */
+  function composeMail({ subject, body = "" }) {
+    const signedBody = `${body}\n\n-- \n${formatSignature()}`;
+    return device.mail.compose({ recipient: config.supportEmail, subject, body: signedBody });
+  }
+
+  return { supportEmail: config.supportEmail, composeMail };
+}

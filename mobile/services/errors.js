@@ -1,0 +1,39 @@
+/** Failures that the phone detects itself. The server's codes are in the domain package. */
+export const CLIENT_ERROR_CODES = [
+  "network_error",
+  "timeout",
+  "location_denied",
+  "location_approximate",
+  "location_disabled",
+  "location_unavailable",
+  "camera_denied",
+  "photo_unreadable",
+  "storage_failed",
+  "withdrawal_unconfirmed",
+  "unknown_error",
+];
+
+const TRANSIENT_ERROR_CODES = [
+  "network_error",
+  "timeout",
+  "rate_limited",
+  "internal_error",
+  "service_unavailable",
+];
+
+/** An expected failure. Screens choose their text by `code`; `details` become properties. */
+export class AppError extends Error {
+  constructor(code, message, details) {
+    super(message);
+    Object.assign(this, details, { name: "AppError", code });
+  }
+}
+
+/** Returns true when `error` is not a verdict: the request may have been applied, or may be later. */
+export function isTransientError(error) {
+  return TRANSIENT_ERROR_CODES.includes(error.code);
+}
+
+export function getErrorCode(error) {
+  return error instanceof AppError ? error.code : "unknown_error";
+}

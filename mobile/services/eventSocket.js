@@ -1,0 +1,78 @@
+import { SECOND_MS, UNAUTHORIZED_CLOSE_CODE } from "@kolikry/domain";
+import { calculateBackoffMs } from "./retry.js";
+import { createTimer } from "./timer.js";
+
+export const HEARTBEAT_INTERVAL_MS = 30 * SECOND_MS;
+export const REPLY_TIMEOUT_MS = 10 * SECOND_MS;
+
+/**
+ * Keeps one authenticated WebSocket open between `open` and `close`. `onFrame` gets every frame,
+ * including "ready" after each reconnect. `onConnectFailure` is called when an attempt fails.
+ */
+export function createEventSocket({ config, device, session, onFrame, onConnectFailure }) {
+  const url = `${config.apiUrl.replace(/^http/, "ws")}/events`;
+  // Each state except "closed" has exactly one deadline, so they share one timer.
+  const timer = createTimer();
+  let state = "closed"; // Or "connecting", "open", "awaiting_pong", "backing_off".
+  let socket = null;
+  let failureCount = 0;
+
+  function close() {
+    timer.stop();
+    state = "closed";
+    if (!socket) return;
+    socket.onopen = socket.onmessage = socket.onclose = null;
+    socket.close();
+    socket = null;
+  }
+
+  function open() {
+    close();
+    state = "connecting";
+    timer.start(REPLY_TIMEOUT_MS, scheduleReconnect);
+    socket = new device.WebSocket(url);
+    socket.onopen = () => socket.send(JSON.stringify({ type: "auth", token: session.getToken() }));
+    socket.onmessage = handleMessage;
+    socket.onclose = handleClose;
+    // A close event follows every error.
+    socket.onerror = () => {};
+  }
+
+  function scheduleReconnect() {
+    if (state === "connecting") onConnectFailure();
+    close();
+    state = "backing_off";
+    failureCount += 1;
+    timer.start(calculateBackoffMs(failureCount), open);
+  }
+
+  function sendPing() {
+    state = "awaiting_pong";
+    timer.start(REPLY_TIMEOUT_MS, scheduleReconnect);
+    socket.send(JSON.stringify({ type: "ping" }));
+  }
+
+  function handleMessage({ data }) {
+    state = "open";
+    failureCount = 0;
+    timer.start(HEARTBEAT_INTERVAL_MS, sendPing);
+    onFrame(JSON.parse(data));
+  }
+
+  function handleClose({ code }) {
+    if (code === UNAUTHORIZED_CLOSE_CODE) session.handleUnauthorized();
+    else scheduleReconnect();
+  }
+
+  /** Pings now instead of at the next heartbeat. */
+  function probe() {
+    if (state === "open") sendPing();
+  }
+
+  /** Reconnects now instead of at the end of the backoff. */
+  function skipBackoff() {
+    if (state === "backing_off") open();
+  }
+
+  return { open, close, probe, skipBackoff, checkDeadline: timer.fireIfDue };
+}

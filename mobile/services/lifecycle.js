@@ -1,0 +1,81 @@
+import { createSync } from "./sync.js";
+
+/** Starts and stops the services as the app, the session and the network come and go. */
+export function createLifecycle(services) {
+  const { device, queryCache, session, connectivity, courier, deliveries } = services;
+  const { position, shift, alerts, uploads, application, language } = services;
+  const sync = createSync(services);
+  let startup = null;
+  let deviceSubscriptions = [];
+
+  function clearPersonalData() {
+    deliveries.setCourierId(null);
+    queryCache.queryClient.clear();
+    application.clearDraft();
+    uploads.clear();
+  }
+
+  function handleSessionChange({ status }) {
+    if (status === "signed_in") {
+      deliveries.setCourierId(courier.getData().id);
+      sync.start();
+      uploads.resume();
+      shift.checkPermissions();
+      return;
+    }
+    sync.stop();
+    if (status === "signed_out") clearPersonalData();
+  }
+
+  async function handleAppStateChange(isActive) {
+    sync.checkDeadlines();
+    alerts.update();
+    if (!isActive) return;
+    shift.checkPermissions();
+    await connectivity.checkNetwork();
+    sync.resume();
+  }
+
+  function handleNetworkChange(isConnected) {
+    // Android repeats this event whenever the signal strength changes.
+    if (isConnected === connectivity.store.getState().isConnected) return;
+    connectivity.setConnected(isConnected);
+    if (isConnected) sync.resume();
+  }
+
+  async function restoreState() {
+    const stores = [deliveries.store, application.store, uploads.fileStore, language.store];
+    await Promise.all([queryCache.restore(), ...stores.map((store) => store.restore())]);
+    connectivity.checkNetwork();
+    deviceSubscriptions = [
+      device.appState.subscribe(handleAppStateChange),
+      device.network.subscribe(handleNetworkChange),
+    ];
+    await session.restore({ hasCachedCourier: courier.getData() !== undefined });
+  }
+
+  /** Resolves once the stored state is restored. It does not wait for the network. */
+  function start() {
+    startup ??= restoreState();
+    return startup;
+  }
+
+  /** Ends the timers, the socket and the sound for good. The stored state is kept. */
+  async function stop() {
+    await startup;
+    deviceSubscriptions.forEach((unsubscribe) => unsubscribe());
+    session.unload();
+    shift.stop();
+  }
+
+  /** The body of the location task. On a locked Android phone, nothing else runs periodically. */
+  async function handleBackgroundPosition(latestPosition) {
+    await start();
+    position.setPosition(latestPosition);
+    sync.checkDeadlines();
+    await shift.reportPositionIfDue();
+  }
+
+  session.store.subscribe(handleSessionChange);
+  return { start, stop, handleBackgroundPosition };
+}

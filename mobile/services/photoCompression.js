@@ -1,0 +1,28 @@
+import { MAX_DOCUMENT_BYTES, MAX_DOCUMENT_SIDE_PIXELS } from "@kolikry/domain";
+import { AppError } from "./errors.js";
+
+const TARGET_BYTES = 400 * 1024;
+
+// Only the quality drops, never the resolution, so that small print stays legible.
+const ENCODING_ATTEMPTS = [
+  { quality: 0.7, maxBytes: TARGET_BYTES },
+  { quality: 0.55, maxBytes: TARGET_BYTES },
+  { quality: 0.4, maxBytes: MAX_DOCUMENT_BYTES },
+];
+
+/** Replaces the image at `sourceUri` by a JPEG that is fit to upload, and returns its URI. */
+export async function compressPhoto(photos, sourceUri) {
+  try {
+    for (const { quality, maxBytes } of ENCODING_ATTEMPTS) {
+      const options = { quality, maxSidePixels: MAX_DOCUMENT_SIDE_PIXELS };
+      const { uri, byteCount } = await photos.encodeJpeg(sourceUri, options);
+      if (byteCount <= maxBytes) return uri;
+      photos.deletePhoto(uri);
+    }
+    throw new Error(`the JPEG exceeds ${MAX_DOCUMENT_BYTES} bytes at the lowest quality`);
+  } catch (error) {
+    throw new AppError("photo_unreadable", `Cannot compress the photo: ${error.message}`);
+  } finally {
+    photos.deletePhoto(sourceUri);
+  }
+}

@@ -1,0 +1,74 @@
+import { POSITION_TIMEOUT_MS, SECOND_MS } from "@kolikry/domain";
+import { createStore } from "zustand/vanilla";
+import { AppError } from "./errors.js";
+import { createSerialExecutor } from "./serialExecutor.js";
+import { createTimer } from "./timer.js";
+
+export const FIRST_FIX_TIMEOUT_MS = 10 * SECOND_MS;
+
+/** Holds the phone's latest position, and watches the GPS while anything follows it. */
+export function createPosition({ device: { location } }) {
+  const store = createStore(() => ({ position: null }));
+  const execute = createSerialExecutor();
+  let updatedAtMs = 0;
+  let followerCount = 0;
+  let stopWatching = null;
+
+  const getPosition = () => store.getState().position;
+
+  function getRecentPosition() {
+    return Date.now() - updatedAtMs <= POSITION_TIMEOUT_MS ? getPosition() : null;
+  }
+
+  function setPosition(position) {
+    updatedAtMs = Date.now();
+    const hasMoved = position.lat !== getPosition()?.lat || position.lon !== getPosition()?.lon;
+    if (hasMoved) store.setState({ position });
+  }
+
+  /** Starts or stops the watch to match the followers and the permission. Never prompts. */
+  function updateWatch() {
+    return execute(async () => {
+      const shouldWatch = followerCount > 0 && (await location.checkAccess()) === null;
+      if (shouldWatch) {
+        stopWatching ??= await location.watchPosition(setPosition);
+      } else {
+        stopWatching?.();
+        stopWatching = null;
+      }
+    });
+  }
+
+  /** Keeps the position up to date in the foreground, until the returned function is called. */
+  function follow() {
+    followerCount += 1;
+    updateWatch();
+    return () => {
+      followerCount -= 1;
+      updateWatch();
+    };
+  }
+
+  async function waitForFix() {
+    const timer = createTimer();
+    const timeout = new Promise((resolve) => timer.start(FIRST_FIX_TIMEOUT_MS, resolve));
+    const fix = await Promise.race([location.getCurrentPosition().catch(() => null), timeout]);
+    timer.stop();
+    return fix ?? getRecentPosition() ?? location.getLastKnownPosition(POSITION_TIMEOUT_MS);
+  }
+
+  /** Prompts for access if needed and returns a position. Rejects with a `location_*` code. */
+  async function locate() {
+    const accessProblem = await location.requestAccess();
+    if (accessProblem) throw new AppError(accessProblem, `No location access: ${accessProblem}.`);
+    updateWatch();
+    const position = await waitForFix();
+    if (!position) {
+      throw new AppError("location_unavailable", `No fix within ${FIRST_FIX_TIMEOUT_MS} ms.`);
+    }
+    setPosition(position);
+    return position;
+  }
+
+  return { store, getPosition, getRecentPosition, setPosition, updateWatch, follow, locate };
+}

@@ -1,0 +1,45 @@
+import { SECOND_MS } from "@kolikry/domain";
+import { AppError, isTransientError } from "./errors.js";
+import { createSerialExecutor } from "./serialExecutor.js";
+import { createTimer } from "./timer.js";
+
+const INITIAL_BACKOFF_MS = SECOND_MS;
+export const MAX_BACKOFF_MS = 20 * SECOND_MS;
+
+/** Returns an exponential delay with jitter, so that phones do not all retry at the same time. */
+export function calculateBackoffMs(failureCount) {
+  const ceilingMs = Math.min(INITIAL_BACKOFF_MS * 2 ** (failureCount - 1), MAX_BACKOFF_MS);
+  return (ceilingMs * (1 + Math.random())) / 2;
+}
+
+/**
+ * Wraps the idempotent `operation` so that it is repeated with backoff after a transient error.
+ * `run` resolves when one attempt that started after the call has ended, even if it failed.
+ */
+export function createRetryingTask(operation) {
+  const execute = createSerialExecutor();
+  const retryTimer = createTimer();
+  let failureCount = 0;
+  let queuedAttempt = null;
+
+  async function runAttempt() {
+    queuedAttempt = null;
+    retryTimer.stop();
+    try {
+      await operation();
+      failureCount = 0;
+    } catch (error) {
+      if (!(error instanceof AppError)) throw error;
+      if (!isTransientError(error)) return;
+      failureCount += 1;
+      retryTimer.start(calculateBackoffMs(failureCount), run);
+    }
+  }
+
+  function run() {
+    queuedAttempt ??= execute(runAttempt);
+    return queuedAttempt;
+  }
+
+  return { run, stop: retryTimer.stop };
+}

@@ -1,0 +1,72 @@
+import { createEventSocket } from "./eventSocket.js";
+
+/** Keeps the phone's state equal to the server's during a session, by events and refetches. */
+export function createSync(services) {
+  const { config, device, session, connectivity } = services;
+  const { courier, wallet, offers, deliveries, records, uploads, language } = services;
+
+  const frameHandlers = {
+    // Events are not replayed, so anything may have changed while the socket was closed.
+    ready: refreshAll,
+    offer: offers.applyOffer,
+    wallet: wallet.setData,
+    status: courier.setData,
+    delivery: deliveries.applyDelivery,
+  };
+
+  const socket = createEventSocket({
+    config,
+    device,
+    session,
+    onFrame({ type, data }) {
+      connectivity.setConnected(true);
+      frameHandlers[type]?.(data);
+    },
+    // Some networks block only WebSockets, so an HTTP request decides whether the server is down.
+    onConnectFailure: courier.refresh,
+  });
+
+  function refreshAll() {
+    deliveries.flushQueue();
+    offers.refresh();
+    deliveries.refresh();
+    courier.refresh();
+    wallet.refresh();
+    records.refetchFailed();
+    uploads.retryInterrupted();
+  }
+
+  function start() {
+    socket.open();
+    refreshAll();
+    language.syncToServer();
+  }
+
+  /** Catches up after the app or the network has come back. */
+  function resume() {
+    if (!session.isSignedIn()) return;
+    socket.skipBackoff();
+    socket.probe();
+    refreshAll();
+  }
+
+  function stop() {
+    socket.close();
+    [courier, wallet, offers, deliveries, language].forEach((service) => service.stop());
+  }
+
+  function checkDeadlines() {
+    socket.checkDeadline();
+    offers.checkDeadline();
+  }
+
+  wallet.subscribe((current, previous) => {
+    if (current && previous) records.invalidate();
+  });
+  // After one failed request, a pong clears the banner and a missing pong starts a reconnect.
+  connectivity.store.subscribe(({ isConnected }) => {
+    if (!isConnected) socket.probe();
+  });
+
+  return { start, resume, stop, checkDeadlines };
+}
