@@ -15,9 +15,9 @@ const ANIMATION_DURATION_MS = 200;
 const REDUCED_ANIMATION_DURATION_MS = 1;
 
 /**
- * The app's only modal. `children` scroll and `footer` is fixed. Without `onClose`, the back button
- * and the backdrop do nothing. `isUrgent` closes every other sheet. `background` fills the space
- * above the sheet.
+ * The app's only modal. `children` scroll between the fixed `header` and `footer`. Without
+ * `onClose`, the back button and the backdrop do nothing. `isUrgent` closes every other sheet.
+ * `background` fills the space above the sheet.
  */
 export function BottomSheet({
   isVisible,
@@ -25,6 +25,7 @@ export function BottomSheet({
   onClose,
   title,
   background,
+  header,
   footer,
   children,
 }) {
@@ -73,7 +74,9 @@ export function BottomSheet({
               )}
             </View>
           )}
+          {header}
           <ScrollView
+            persistentScrollbar
             alwaysBounceVertical={false}
             style={styles.scrollView}
             contentContainerStyle={styles.content}

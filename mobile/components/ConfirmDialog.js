@@ -1,51 +1,47 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { SPACING } from "../constants/theme.js";
 import { BottomSheet } from "./BottomSheet.js";
 import { Button } from "./Button.js";
 import { StatusMessage } from "./StatusMessage.js";
+import { TapGuard } from "./TapGuard.js";
 
+/**
+ * Without `confirmLabel` the dialog only informs. `hasTapGuard` prevents the second tap of a
+ * double tap from reaching its buttons.
+ */
 export function ConfirmDialog({
   isVisible,
-  icon,
-  tone,
-  title,
-  message,
   details,
   confirmLabel,
   cancelLabel,
+  hasTapGuard = false,
   onConfirm,
   onCancel,
+  ...messageProps
 }) {
   const { t } = useTranslation();
+  const Actions = hasTapGuard ? TapGuard : View;
+  const confirmVariant = messageProps.tone === "danger" ? "danger" : "primary";
 
   return (
     <BottomSheet
       isVisible={isVisible}
       onClose={onCancel}
       footer={
-        <>
-          <Button
-            label={confirmLabel}
-            variant={tone === "danger" ? "danger" : "primary"}
-            onPress={onConfirm}
-          />
+        <Actions style={styles.actions}>
+          {confirmLabel && (
+            <Button label={confirmLabel} variant={confirmVariant} onPress={onConfirm} />
+          )}
           <Button
             label={cancelLabel ?? t("common.cancel")}
             variant="secondary"
             onPress={onCancel}
           />
-        </>
+        </Actions>
       }
     >
-      <StatusMessage
-        icon={icon}
-        iconSize={64}
-        tone={tone}
-        title={title}
-        message={message}
-        style={styles.message}
-      />
+      <StatusMessage iconSize={64} style={styles.message} {...messageProps} />
       {details}
     </BottomSheet>
   );
@@ -53,4 +49,5 @@ export function ConfirmDialog({
 
 const styles = StyleSheet.create({
   message: { paddingVertical: SPACING.xs },
+  actions: { gap: SPACING.sm },
 });

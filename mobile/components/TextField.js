@@ -1,23 +1,15 @@
-import { useContext, useEffect, useImperativeHandle, useRef, useState } from "react";
+import { useImperativeHandle, useRef } from "react";
 import { Pressable, StyleSheet, TextInput } from "react-native";
 import { COLORS, SIZES, TYPOGRAPHY } from "../constants/theme.js";
-import { FocusedFieldContext } from "../context/FocusedFieldContext.js";
+import { useFieldFocus } from "../hooks/useFieldFocus.js";
 import { AppText } from "./AppText.js";
 import { Field } from "./Field.js";
 import { FieldPill } from "./FieldPill.js";
 
 export function TextField({ label, icon, prefix, error, hint, onBlur, style, ref, ...inputProps }) {
-  const setFocusedField = useContext(FocusedFieldContext);
-  const [isFocused, setIsFocused] = useState(false);
-  const fieldRef = useRef(null);
+  const { fieldRef, isFocused, setIsFocused } = useFieldFocus();
   const inputRef = useRef(null);
   useImperativeHandle(ref, () => inputRef.current, []);
-
-  useEffect(() => {
-    if (!isFocused) return undefined;
-    setFocusedField(fieldRef.current);
-    return () => setFocusedField(null);
-  }, [isFocused, setFocusedField]);
 
   function handleBlur() {
     setIsFocused(false);

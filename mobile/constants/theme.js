@@ -3,6 +3,7 @@ export const COLORS = {
   brandText: "#C2410C",
   brandTint: "#FFF0E5",
   brandSoft: "#FFDCC4",
+  brandShade: "#F05802",
   text: "#1C1C1E",
   textMuted: "#63636B",
   textOnDark: "#FFFFFF",

@@ -10,6 +10,8 @@ export default {
   loadFailed: "Could not load",
   openSettings: "Open settings",
   contactSupport: "Contact support",
+  language: "Language",
+  languageName: "English",
   today: "Today",
   yesterday: "Yesterday",
   dayAtTime: "{{day}} at {{time}}",

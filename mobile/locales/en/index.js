@@ -1,6 +1,8 @@
 export { default as application } from "./application.js";
+export { default as applicationStatus } from "./applicationStatus.js";
 export { default as common } from "./common.js";
 export { default as delivery } from "./delivery.js";
+export { default as documents } from "./documents.js";
 export { default as errors } from "./errors.js";
 export { default as fields } from "./fields.js";
 export { default as history } from "./history.js";

@@ -10,6 +10,8 @@ export default {
   loadFailed: "Chargement impossible",
   openSettings: "Ouvrir les réglages",
   contactSupport: "Contacter l’assistance",
+  language: "Langue",
+  languageName: "Français",
   today: "Aujourd’hui",
   yesterday: "Hier",
   dayAtTime: "{{day}} à {{time}}",

@@ -1,0 +1,22 @@
+export default {
+  title: "Documents",
+  introduction: "Sharp photos, no glare, all four corners visible.",
+  kinds: {
+    id_card: { title: "ID document", hint: "National ID card or passport" },
+    vehicle_doc: { title: "Registration and licence", hint: "Both in one photo" },
+    bicycle: { title: "Bicycle and licence", hint: "Both in one photo" },
+    selfie: { title: "Your photo", hint: "Facing forward, no helmet" },
+  },
+  states: { uploaded: "Uploaded", accepted: "Accepted", refused: "Refused" },
+  sources: { camera: "Camera", gallery: "Gallery" },
+  slotAction: "{{title}}: {{action}}",
+  replace: "Replace",
+  uploading: "Uploading… {{percent}}%",
+  failed: "Not uploaded",
+  missing_one: "Photo still needed: {{titles}}.",
+  missing_other: "Photos still needed: {{titles}}.",
+  stillUploading: "Wait until your photos have been uploaded.",
+  acceptedCount_one: "{{count}} of {{total}} accepted",
+  acceptedCount_other: "{{count}} of {{total}} accepted",
+  privacy: "Only the Kolikry team sees these photos. They are erased if you delete your account.",
+};
