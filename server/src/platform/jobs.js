@@ -1,0 +1,54 @@
+import { MINUTE_MS } from "@kolikry/domain";
+import { Logger, run, runOnce } from "graphile-worker";
+import sql from "sql-template-tag";
+
+const JOB_CONCURRENCY = 4;
+// With graphile-worker's exponential backoff, 12 attempts span about 26 hours.
+const MAX_JOB_ATTEMPTS = 12;
+// Longer than the timeout of every adapter that a job calls.
+const STALE_LOCK_TIMEOUT_MS = 2 * MINUTE_MS;
+
+/** Enqueues a job that runs at least once after `client` commits. `payload` holds no personal data. */
+export async function enqueueJob(client, name, payload, { jobKey = null } = {}) {
+  await client.executeStatement(sql`
+    SELECT graphile_worker.add_job(
+      ${name}, ${JSON.stringify(payload)}, max_attempts => ${MAX_JOB_ATTEMPTS}, job_key => ${jobKey})`);
+}
+
+export async function removeJob(client, jobKey) {
+  await client.executeStatement(sql`SELECT graphile_worker.remove_job(${jobKey})`);
+}
+
+/** Releases the jobs of killed processes, which graphile-worker leaves locked for 4 hours. */
+export async function unlockStaleJobs({ database }) {
+  await database.executeStatement(sql`
+    SELECT graphile_worker.force_unlock_workers(array_agg(DISTINCT locked_by))
+    FROM graphile_worker.jobs
+    WHERE locked_at < now() - ${STALE_LOCK_TIMEOUT_MS} * interval '1 millisecond'`);
+}
+
+/** `handlers` maps a job name to `async (dependencies, payload, job)`. */
+function createRunnerOptions(dependencies, handlers) {
+  const { database, logger } = dependencies;
+  const tasks = Object.entries(handlers).map(([name, handleJob]) => [
+    name,
+    (payload, helpers) => handleJob(dependencies, payload, helpers.job),
+  ]);
+  const logMessage = (level, message) => logger[level === "error" ? "error" : "debug"](message);
+  return {
+    pgPool: database.pool,
+    taskList: Object.fromEntries(tasks),
+    logger: new Logger(() => logMessage),
+    noHandleSignals: true,
+  };
+}
+
+export function startJobRunner(dependencies, handlers, crontab) {
+  const options = createRunnerOptions(dependencies, handlers);
+  return run({ ...options, crontab, concurrency: JOB_CONCURRENCY });
+}
+
+/** Runs the jobs that are due, then returns. */
+export function runDueJobs(dependencies, handlers) {
+  return runOnce(createRunnerOptions(dependencies, handlers));
+}
