@@ -1,0 +1,71 @@
+import sql, { empty } from "sql-template-tag";
+import { insertRow, updateRow } from "../platform/rows.js";
+
+/** Serializes code requests across processes, so that parallel ones cannot exceed a rate limit. */
+export async function lockCodeRequests(transaction) {
+  await transaction.executeStatement(sql`SELECT pg_advisory_xact_lock(hashtext('code_requests'))`);
+}
+
+/** Serializes the verifications of `phone` and returns its current code, or null. */
+export async function lockCurrentCode(transaction, phone) {
+  await transaction.executeStatement(sql`SELECT pg_advisory_xact_lock(hashtext(${phone}))`);
+  return transaction.queryRow(sql`
+    SELECT * FROM sign_in_codes WHERE phone = ${phone} ORDER BY created_at DESC LIMIT 1`);
+}
+
+/** Returns the `rank`-th newest code created after `since` that matches `phone` and `ipHash`, if given. */
+export function findNthNewestCode(client, { rank, since, phone, ipHash }) {
+  return client.queryRow(sql`
+    SELECT created_at FROM sign_in_codes
+    WHERE created_at > ${since}
+      ${phone ? sql`AND phone = ${phone}` : empty}
+      ${ipHash ? sql`AND ip_hash = ${ipHash}` : empty}
+    ORDER BY created_at DESC OFFSET ${rank - 1} LIMIT 1`);
+}
+
+export function insertCode(client, values) {
+  return insertRow(client, "sign_in_codes", values);
+}
+
+export function updateCode(client, codeId, values) {
+  return updateRow(client, "sign_in_codes", codeId, values);
+}
+
+export function deleteCode(client, codeId) {
+  return client.executeStatement(sql`DELETE FROM sign_in_codes WHERE id = ${codeId}`);
+}
+
+export function deleteCodesOfPhone(client, phone) {
+  return client.executeStatement(sql`DELETE FROM sign_in_codes WHERE phone = ${phone}`);
+}
+
+export function deleteCodesCreatedBefore(client, cutoff) {
+  return client.executeStatement(sql`DELETE FROM sign_in_codes WHERE created_at < ${cutoff}`);
+}
+
+export function replaceSession(client, { courierId, tokenHash, now }) {
+  return client.executeStatement(sql`
+    INSERT INTO courier_sessions (courier_id, token_hash, last_used_at)
+    VALUES (${courierId}, ${tokenHash}, ${now})
+    ON CONFLICT (courier_id) DO UPDATE SET token_hash = ${tokenHash}, last_used_at = ${now}`);
+}
+
+export function findSession(client, tokenHash) {
+  return client.queryRow(
+    sql`SELECT courier_id, last_used_at FROM courier_sessions WHERE token_hash = ${tokenHash}`,
+    { name: "find_session" },
+  );
+}
+
+export function touchSession(client, tokenHash, now) {
+  return client.executeStatement(sql`
+    UPDATE courier_sessions SET last_used_at = ${now} WHERE token_hash = ${tokenHash}`);
+}
+
+export function deleteSession(client, courierId) {
+  return client.executeStatement(sql`DELETE FROM courier_sessions WHERE courier_id = ${courierId}`);
+}
+
+export function deleteSessionsUnusedSince(client, cutoff) {
+  return client.executeStatement(sql`DELETE FROM courier_sessions WHERE last_used_at < ${cutoff}`);
+}

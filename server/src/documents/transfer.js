@@ -1,0 +1,43 @@
+import multipart from "@fastify/multipart";
+import { DOCUMENT_KINDS, MAX_DOCUMENT_BYTES } from "@kolikry/domain";
+import { ApiError, createValidationError } from "../platform/errors.js";
+
+const UPLOAD_LIMITS = { fileSize: MAX_DOCUMENT_BYTES, files: 1, fields: 5, fieldSize: 100 };
+
+export function enableUploads(server) {
+  server.register(multipart, { limits: UPLOAD_LIMITS });
+}
+
+async function readFormParts(request) {
+  const parts = new Map();
+  try {
+    for await (const part of request.parts()) {
+      parts.set(part.fieldname, part.type === "file" ? await part.toBuffer() : part.value);
+    }
+  } catch (error) {
+    if (error.code === "FST_REQ_FILE_TOO_LARGE") {
+      throw new ApiError("payload_too_large", `file exceeds ${MAX_DOCUMENT_BYTES} bytes`);
+    }
+    throw createValidationError({ body: "invalid" }, `Invalid multipart body: ${error.message}`);
+  }
+  return parts;
+}
+
+/** Reads a multipart upload and returns `{kind, file}`. */
+export async function readUpload(request) {
+  const parts = await readFormParts(request);
+  const upload = { kind: parts.get("kind"), file: parts.get("file") };
+  if (!DOCUMENT_KINDS.includes(upload.kind)) {
+    throw createValidationError({ kind: "invalid" }, `kind must be one of ${DOCUMENT_KINDS}`);
+  }
+  if (!Buffer.isBuffer(upload.file)) throw createValidationError({ file: "required" });
+  return upload;
+}
+
+export function sendDocumentImage(reply, jpeg) {
+  return reply
+    .type("image/jpeg")
+    .header("Cache-Control", "no-store")
+    .header("X-Content-Type-Options", "nosniff")
+    .send(jpeg);
+}
