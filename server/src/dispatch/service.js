@@ -1,0 +1,92 @@
+import { OFFER_TIMEOUT_MS } from "@kolikry/domain";
+import { lockCourier } from "../couriers/queries.js";
+import { getPickupPoint } from "../deliveries/points.js";
+import { findDelivery, lockDelivery, updateDelivery } from "../deliveries/queries.js";
+import { insertOffer } from "../offers/queries.js";
+import { addDuration } from "../platform/clock.js";
+import { publishEvent } from "../platform/events.js";
+import { createRetrySchedule } from "./backoff.js";
+import {
+  findAvailablePosition,
+  isCourierEligible,
+  listCandidateCouriers,
+  listCandidatePickups,
+  listDueRetries,
+} from "./queries.js";
+import { findNearestCourier, findNearestPickup, findRoadRoute } from "./roadDistance.js";
+
+// Concurrent dispatches can pick the same courier. Past this many lost races, the retry loop takes over.
+const MAX_DISPATCH_ATTEMPTS = 10;
+const RETRY_BATCH_SIZE = 20;
+
+/** Returns `{courierId, route}` of the nearest eligible courier, preferring those not yet asked. */
+async function selectCourier({ database, routingEngine, clock }, delivery) {
+  const pickup = getPickupPoint(delivery);
+  for (const isReoffer of [false, true]) {
+    const search = { deliveryId: delivery.id, pickup, isReoffer, now: clock.now() };
+    const candidates = await listCandidateCouriers(database, search);
+    const nearest = await findNearestCourier(routingEngine, pickup, candidates);
+    const route = nearest && (await findRoadRoute(routingEngine, nearest, pickup));
+    if (route) return { courierId: nearest.courierId, route };
+  }
+  return null;
+}
+
+/** Returns false when the courier or the delivery changed while routing ran without locks. */
+function createOffer({ database, clock }, deliveryId, { courierId, route }) {
+  return database.runTransaction(async (transaction) => {
+    await lockCourier(transaction, courierId);
+    const delivery = await lockDelivery(transaction, deliveryId);
+    const now = clock.now();
+    if (delivery.state !== "open") return false;
+    if (!(await isCourierEligible(transaction, { courierId, deliveryId, now }))) return false;
+    await insertOffer(transaction, {
+      deliveryId,
+      courierId,
+      distanceToPickupMeters: route.distanceMeters,
+      pickupPolyline: route.polyline,
+      createdAt: now,
+      expiresAt: addDuration(now, OFFER_TIMEOUT_MS),
+    });
+    await updateDelivery(transaction, deliveryId, { state: "offered" });
+    await publishEvent(transaction, { type: "offer", courierId });
+    return true;
+  });
+}
+
+/** Offers the delivery, if it is open, to the nearest eligible courier in range. */
+export async function dispatchDelivery(dependencies, deliveryId) {
+  for (let attempt = 0; attempt < MAX_DISPATCH_ATTEMPTS; attempt++) {
+    const delivery = await findDelivery(dependencies.database, deliveryId);
+    if (delivery.state !== "open") return;
+    const selection = await selectCourier(dependencies, delivery);
+    if (!selection || (await createOffer(dependencies, deliveryId, selection))) return;
+  }
+}
+
+/** Dispatches the open deliveries in the courier's range, nearest first, until they have an offer. */
+export async function dispatchCourier(dependencies, courierId) {
+  const { database, routingEngine, clock } = dependencies;
+  const excludedIds = [];
+  while (excludedIds.length < MAX_DISPATCH_ATTEMPTS) {
+    const now = clock.now();
+    const position = await findAvailablePosition(database, courierId, now);
+    if (!position) return;
+    const pickups = await listCandidatePickups(database, { courierId, position, excludedIds, now });
+    const nearest = await findNearestPickup(routingEngine, position, pickups);
+    if (!nearest) return;
+    await dispatchDelivery(dependencies, nearest.deliveryId);
+    excludedIds.push(nearest.deliveryId);
+  }
+}
+
+/** Covers what no event triggers: a courier moving into range, a re-offer, a killed process. */
+export async function retryOpenDeliveries(dependencies) {
+  const { database, clock } = dependencies;
+  const dueRetries = await listDueRetries(database, { now: clock.now(), limit: RETRY_BATCH_SIZE });
+  for (const { deliveryId, retryCount, courierId } of dueRetries) {
+    await updateDelivery(database, deliveryId, createRetrySchedule(clock.now(), retryCount + 1));
+    await dispatchCourier(dependencies, courierId); // A nearer pickup has priority for this courier.
+    await dispatchDelivery(dependencies, deliveryId);
+  }
+}

@@ -1,0 +1,37 @@
+import sql from "sql-template-tag";
+import { insertRow } from "../platform/rows.js";
+
+export function insertOffer(client, values) {
+  return insertRow(client, "offers", values);
+}
+
+export function findOffer(client, offerId) {
+  return client.queryRow(sql`SELECT * FROM offers WHERE id = ${offerId}`);
+}
+
+/** Returns the pending offer with its courier's `vehicleType`, or null. */
+export function findPendingOfferOfCourier(client, courierId) {
+  return client.queryRow(sql`
+    SELECT offers.*, vehicle_type FROM offers JOIN couriers ON couriers.id = courier_id
+    WHERE courier_id = ${courierId} AND result = 'pending'`);
+}
+
+export function findPendingOfferOfDelivery(client, deliveryId) {
+  return client.queryRow(sql`
+    SELECT * FROM offers WHERE delivery_id = ${deliveryId} AND result = 'pending'`);
+}
+
+export function listOverdueOffers(client, now) {
+  return client.queryRows(sql`
+    SELECT id, delivery_id, courier_id FROM offers
+    WHERE result = 'pending' AND expires_at <= ${now}
+    ORDER BY expires_at`);
+}
+
+/** Returns false when the offer was no longer pending. */
+export async function setOfferResult(client, offerId, { result, now }) {
+  const rowCount = await client.executeStatement(sql`
+    UPDATE offers SET result = ${result}, ended_at = least(${now}, expires_at), pickup_polyline = NULL
+    WHERE id = ${offerId} AND result = 'pending'`);
+  return rowCount === 1;
+}
