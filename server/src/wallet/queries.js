@@ -1,0 +1,63 @@
+import { addDays, getStartOfDay } from "@kolikry/domain";
+import sql from "sql-template-tag";
+import { queryPage } from "../platform/pagination.js";
+import { insertRow } from "../platform/rows.js";
+
+export function insertWalletIfMissing(client, courierId) {
+  return client.executeStatement(sql`
+    INSERT INTO wallets (courier_id) VALUES (${courierId}) ON CONFLICT DO NOTHING`);
+}
+
+export function findWallet(client, courierId) {
+  return client.queryRow(sql`SELECT * FROM wallets WHERE courier_id = ${courierId}`);
+}
+
+export function insertTransaction(client, values) {
+  return insertRow(client, "transactions", values);
+}
+
+export function addToWallet(client, { courierId, type, amountGnf }) {
+  const isEarning = type === "earning";
+  return client.executeStatement(sql`
+    UPDATE wallets SET
+      balance_gnf = balance_gnf + ${amountGnf},
+      total_earned_gnf = total_earned_gnf + ${isEarning ? amountGnf : 0},
+      completed_count = completed_count + ${isEarning ? 1 : 0}
+    WHERE courier_id = ${courierId}`);
+}
+
+export function listTransactions(client, courierId, { cursor, limit }) {
+  const statement = sql`
+    SELECT transactions.*,
+      (SELECT merchant_name FROM deliveries WHERE id = delivery_id),
+      (SELECT state FROM withdrawals WHERE id = withdrawal_id) AS withdrawal_state,
+      (SELECT operator FROM withdrawals WHERE id = withdrawal_id) AS withdrawal_operator
+    FROM transactions WHERE courier_id = ${courierId}`;
+  return queryPage(client, statement, { sortKey: "createdAt", cursor, limit });
+}
+
+/** Returns `{date, earnedGnf, completedCount}` for each date from `from` to `to` with an earning. */
+export function listDailyTotals(client, courierId, { from, to }) {
+  return client.queryRows(sql`
+    SELECT (created_at AT TIME ZONE 'UTC')::date AS date,
+      sum(amount_gnf) AS earned_gnf, count(*) AS completed_count
+    FROM transactions
+    WHERE courier_id = ${courierId} AND type = 'earning'
+      AND created_at >= ${getStartOfDay(from)} AND created_at < ${getStartOfDay(addDays(to, 1))}
+    GROUP BY date ORDER BY date DESC`);
+}
+
+/** Returns the wallets whose figures differ from the sums of their transactions. */
+export function listInconsistentWallets(client) {
+  return client.queryRows(sql`
+    SELECT courier_id, balance_gnf, coalesce(ledger.amount_gnf, 0) AS ledger_balance_gnf
+    FROM wallets LEFT JOIN (
+      SELECT courier_id, sum(amount_gnf) AS amount_gnf,
+        sum(amount_gnf) FILTER (WHERE type = 'earning') AS earned_gnf,
+        count(*) FILTER (WHERE type = 'earning') AS earning_count
+      FROM transactions GROUP BY courier_id
+    ) AS ledger USING (courier_id)
+    WHERE balance_gnf <> coalesce(ledger.amount_gnf, 0)
+      OR total_earned_gnf <> coalesce(earned_gnf, 0)
+      OR completed_count <> coalesce(earning_count, 0)`);
+}
