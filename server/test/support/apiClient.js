@@ -39,3 +39,27 @@ export async function expectSuccess(pendingResponse) {
   if (status >= 300) throw new Error(`Expected HTTP 2xx, got ${status} ${JSON.stringify(body)}`);
   return body;
 }
+
+/** Resolves to the body of a refusal with `expectedCode`, and throws on any other response. */
+export async function expectRefusal(pendingResponse, expectedCode) {
+  const { status, body } = await pendingResponse;
+  if (status < 400 || body.code !== expectedCode) {
+    throw new Error(`Expected refusal ${expectedCode}, got ${status} ${JSON.stringify(body)}`);
+  }
+  return body;
+}
+
+/** Calls `sendRequest(index)` `requestCount` times at once and resolves to the results. */
+export function sendInParallel(requestCount, sendRequest) {
+  return Promise.all(Array.from({ length: requestCount }, (_, index) => sendRequest(index)));
+}
+
+/** Counts `responses` by refusal code, as in `{success: 1, open_withdrawal: 9}`. */
+export function countOutcomes(responses) {
+  const counts = {};
+  for (const { status, body } of responses) {
+    const outcome = status < 300 ? "success" : body.code;
+    counts[outcome] = (counts[outcome] ?? 0) + 1;
+  }
+  return counts;
+}
