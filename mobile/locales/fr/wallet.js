@@ -1,0 +1,71 @@
+export default {
+  title: "Portefeuille",
+  balance: "Solde disponible",
+  lastUpdated: "Mis à jour : {{time}}",
+  earnedIn_zero: "gagné pour le moment",
+  earnedIn_one: "gagnés en {{count}} course",
+  earnedIn_other: "gagnés en {{count}} courses",
+  transactionsFailed: "Opérations non actualisées",
+  reversalCause: "Retrait échoué",
+  number: "Numéro",
+  usualDelay: "Délai habituel",
+  sameDay: "Dans la journée",
+  types: { earning: "Course", withdrawal: "Retrait", reversal: "Montant recrédité" },
+  states: { requested: "En attente", processing: "En cours", paid: "Payé", failed: "Échoué" },
+  openWithdrawal: { requested: "Retrait en attente", processing: "Retrait en cours" },
+  chart: {
+    title: "{{dayCount}} derniers jours",
+    day_one: "{{day}} : {{amount}}, {{count}} course",
+    day_other: "{{day}} : {{amount}}, {{count}} courses",
+  },
+  empty: {
+    title: "Pas encore de gains",
+    message: "Chaque course livrée est créditée ici, tout de suite.",
+  },
+  withdraw: {
+    title: "Retirer",
+    amount: "Montant en GNF",
+    limits: "Solde : {{balance}} · minimum\u00a0{{minimum}}",
+    all: "Tout retirer",
+    amountRequired: "Entrez le montant à retirer.",
+    amountInvalid: "Entrez un montant en chiffres, sans décimales. Exemple : 15\u00a0000.",
+    remainder:
+      "Il restera {{remainder}}, trop peu pour un autre retrait. Vous pouvez tout retirer.",
+    balanceAfter: "Solde après retrait",
+    fees: "Frais",
+    noFees: "Gratuit",
+    action: "Retirer {{amount}}",
+  },
+  confirmation: {
+    title: "Retirer {{amount}} ?",
+    message: "Vérifiez le numéro : un paiement envoyé ne peut pas être annulé.",
+    action: "Confirmer le retrait",
+  },
+  receipt: {
+    sent: {
+      title: "Demande envoyée",
+      message: "Vous recevrez l’argent sur votre compte, en général dans la journée.",
+    },
+    alreadyOpen: {
+      title: "Un retrait est déjà en cours",
+      message: "Vous pourrez en demander un autre dès qu’il sera traité.",
+    },
+    amount: "Montant",
+    close: "Retour au portefeuille",
+    track: "Suivre le retrait",
+  },
+  steps: {
+    requested: "Demande envoyée",
+    processing: "Prise en charge par l’équipe",
+    queued: "Votre demande attend son tour",
+    payout: "Paiement sur votre compte",
+    expected: "En général dans la journée",
+    paid: "Argent envoyé",
+    failed: "Le paiement a échoué",
+  },
+  detail: {
+    reference: "Référence du paiement",
+    reversed:
+      "Les {{amount}} sont revenus dans votre portefeuille. Vérifiez le numéro avant de réessayer.",
+  },
+};

@@ -1,0 +1,55 @@
+import { formatGnf } from "@kolikry/domain";
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { Button } from "../../../components/Button.js";
+import { Header } from "../../../components/Header.js";
+import { KeyValueRow } from "../../../components/KeyValueRow.js";
+import { PayoutAccountCard } from "../../../components/PayoutAccountCard.js";
+import { Screen } from "../../../components/Screen.js";
+import { StatusMessage } from "../../../components/StatusMessage.js";
+import { ROUTES } from "../../../constants/routes.js";
+
+const VARIANTS = {
+  sent: { icon: "check-bold", tone: "success" },
+  alreadyOpen: { icon: "timer-sand", tone: "brand" },
+};
+
+/** Replaces the form with the `withdrawal` that was just "sent", or that was "alreadyOpen". */
+export function WithdrawalReceipt({ variant, withdrawal }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  return (
+    <Screen
+      header={<Header title={t("wallet.withdraw.title")} onBack={navigation.goBack} />}
+      footer={
+        <>
+          <Button label={t("wallet.receipt.close")} variant="dark" onPress={navigation.goBack} />
+          <Button
+            label={t("wallet.receipt.track")}
+            variant="text"
+            onPress={() =>
+              navigation.replace(ROUTES.withdrawalDetail, { withdrawalId: withdrawal.id })
+            }
+          />
+        </>
+      }
+    >
+      <StatusMessage
+        {...VARIANTS[variant]}
+        iconSize={72}
+        title={t(`wallet.receipt.${variant}.title`)}
+        message={t(`wallet.receipt.${variant}.message`)}
+        style={styles.message}
+      />
+      <PayoutAccountCard withdrawal={withdrawal}>
+        <KeyValueRow label={t("wallet.receipt.amount")} value={formatGnf(withdrawal.amountGnf)} />
+      </PayoutAccountCard>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  message: { flexGrow: 1, justifyContent: "center" },
+});
