@@ -1,0 +1,27 @@
+import { isValidDate } from "@kolikry/domain";
+import { COLORS, RADII, SPACING, TYPOGRAPHY } from "@kolikry/mobile/constants/theme.js";
+
+export default function PreviewDatePicker({ value, minimumDate, maximumDate, onChange }) {
+  function handleChange({ target }) {
+    // The input also fires while the year is incomplete or out of range.
+    if (isValidDate(target.value) && target.validity.valid) onChange(target.value);
+  }
+
+  return (
+    <input
+      type="date"
+      defaultValue={value}
+      min={minimumDate}
+      max={maximumDate}
+      onChange={handleChange}
+      style={inputStyle}
+    />
+  );
+}
+
+const inputStyle = {
+  ...TYPOGRAPHY.input,
+  padding: SPACING.lg,
+  border: `1px solid ${COLORS.border}`,
+  borderRadius: RADII.option,
+};

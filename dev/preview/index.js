@@ -1,0 +1,25 @@
+import App from "@kolikry/mobile/App.js";
+import { createServices } from "@kolikry/mobile/services/createServices.js";
+import { registerRootComponent } from "expo";
+import { createBrowserDevice } from "./browserDevice.js";
+import packageJson from "./package.json";
+import { PhoneFrame } from "./PhoneFrame.js";
+
+const MAX_PHONE_WIDTH = 500;
+
+function startApp() {
+  const config = {
+    apiUrl: process.env.EXPO_PUBLIC_API_URL ?? window.location.origin,
+    supportEmail: "support@kolikry.example",
+    appVersion: packageJson.version,
+  };
+  // Global, so that the console and the screenshot scenarios can change the stand-ins,
+  // for example `device.location.problem = "location_denied"`.
+  window.device = createBrowserDevice();
+  const services = createServices({ config, device: window.device });
+  services.start();
+  registerRootComponent(() => <App services={services} />);
+}
+
+if (window.innerWidth > MAX_PHONE_WIDTH) registerRootComponent(PhoneFrame);
+else startApp();
