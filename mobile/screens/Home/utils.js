@@ -1,7 +1,5 @@
 import { getLicenceStatus, getOnlineRefusal } from "@kolikry/domain";
 
-// The courier's current data decides these, so a refusal from before an approval is not shown.
-const ACCOUNT_REFUSALS = ["not_approved", "licence_expired"];
 const EXPLAINED_OFFLINE_REASONS = ["position_timeout", "problem_after_pickup"];
 
 /** Returns the key of `home.status` that describes the shift. */
@@ -24,7 +22,7 @@ export function getNoticeCode({ onlineSwitch, courier, now }) {
   const licenceStatus = getLicenceStatus(courier.licenceExpiry, now);
   return [
     licenceStatus === "expired" && "licence_expired",
-    !ACCOUNT_REFUSALS.includes(problem) && problem,
+    problem,
     isOnline && onlineSwitch.trackingProblem,
     isOnline && onlineSwitch.isForegroundOnly && "foreground_only",
     EXPLAINED_OFFLINE_REASONS.includes(offlineReason) && offlineReason,

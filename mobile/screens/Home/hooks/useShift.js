@@ -10,12 +10,15 @@ export function useShift() {
   const { data: courier } = useCourier();
   const { isConnected } = useConnectivity();
   const { playTap, playError } = useHaptics();
-  const { isOnline, phase, problem, goOnline, goOffline } = onlineSwitch;
+  const { isOnline, phase, problem, goOnline, goOffline, dismissProblem } = onlineSwitch;
   const state = { onlineSwitch, courier, isConnected, now: Date.now() };
 
   useEffect(() => {
     if (problem) playError();
   }, [problem, playError]);
+
+  // A refusal for an expired licence is obsolete once a reviewer has entered the renewed one.
+  useEffect(() => dismissProblem, [courier.licenceExpiry, dismissProblem]);
 
   function toggleOnline() {
     playTap();

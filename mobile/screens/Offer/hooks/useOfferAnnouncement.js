@@ -5,13 +5,13 @@ import { AccessibilityInfo } from "react-native";
 import { useFormatters } from "../../../hooks/useFormatters.js";
 
 /** Has the screen reader announce `offer` when it arrives, and again if it expires or is taken. */
-export function useOfferAnnouncement({ offer, status }) {
+export function useOfferAnnouncement({ offer, status, hasEnded }) {
   const { t } = useTranslation();
   const { formatDistance } = useFormatters();
 
   function getAnnouncement() {
     if (!offer) return null;
-    if (status === "expired" || status === "taken") return t(`offer.${status}.title`);
+    if (hasEnded) return t(`offer.${status}.title`);
     return t("offer.announcement", {
       earning: formatGnf(offer.delivery.earningGnf),
       merchantName: offer.delivery.merchantName,
@@ -20,7 +20,8 @@ export function useOfferAnnouncement({ offer, status }) {
   }
 
   const announcement = getAnnouncement();
+  const offerId = offer?.id;
   useEffect(() => {
     if (announcement) AccessibilityInfo.announceForAccessibility(announcement);
-  }, [announcement]);
+  }, [announcement, offerId]);
 }

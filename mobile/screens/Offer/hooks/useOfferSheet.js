@@ -1,0 +1,26 @@
+import { useEffect, useState } from "react";
+import { shallow } from "zustand/shallow";
+import { useOffer } from "../../../hooks/useOffer.js";
+import { useOfferAnnouncement } from "./useOfferAnnouncement.js";
+
+const AUTO_DISMISS_DELAY_MS = 3000;
+
+/** Extends `useOffer`. After `isVisible` turns false, it keeps the offer for the exit animation. */
+export function useOfferSheet() {
+  const current = useOffer();
+  const isVisible = current.offer !== null;
+  const [displayed, setDisplayed] = useState(current);
+  if (isVisible && !shallow(current, displayed)) setDisplayed(current);
+
+  const { offer, status, dismiss } = displayed;
+  const hasEnded = status === "expired" || status === "taken";
+  useOfferAnnouncement({ offer, status, hasEnded });
+
+  useEffect(() => {
+    if (!isVisible || !hasEnded) return undefined;
+    const timer = setTimeout(dismiss, AUTO_DISMISS_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [isVisible, hasEnded, dismiss]);
+
+  return { ...displayed, isVisible, hasEnded };
+}

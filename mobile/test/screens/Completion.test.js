@@ -1,0 +1,124 @@
+import { formatShortId } from "@kolikry/domain";
+import { act, screen } from "@testing-library/react-native";
+import { buildCourier, buildDelivery, buildWallet } from "../support/fixtures.js";
+import { pressWhenArmed } from "../support/pressWhenArmed.js";
+import { renderApp } from "../support/renderApp.js";
+import { setConnected } from "../support/workActions.js";
+
+function renderDelivery(state) {
+  return renderApp({
+    courier: buildCourier({ isOnline: true }),
+    wallet: buildWallet({ balanceGnf: 126_000 }),
+    activeDelivery: buildDelivery({ state }),
+  });
+}
+
+async function confirmDelivery() {
+  await pressWhenArmed("Delivered");
+  await pressWhenArmed("Confirm delivery");
+}
+
+async function reportProblem(reasonLabel) {
+  await pressWhenArmed("Problem");
+  await pressWhenArmed(reasonLabel);
+  await pressWhenArmed("Cancel delivery");
+}
+
+function cancelAsReviewer(server) {
+  const cancellation = {
+    state: "cancelled",
+    cancelledBy: "reviewer",
+    cancelReason: "reviewer_cancelled",
+  };
+  return act(async () =>
+    server.emit("delivery", { ...server.state.activeDelivery, ...cancellation }),
+  );
+}
+
+beforeEach(() => jest.useFakeTimers());
+
+describe("a completed delivery", () => {
+  test("shows the earning and how it was calculated", async () => {
+    await renderDelivery("picked_up");
+    await confirmDelivery();
+    for (const text of ["+16 000 GNF", "10 000 GNF", "4.0 km trip, rounded up", "6 000 GNF"]) {
+      expect(screen.getByText(text)).toBeOnTheScreen();
+    }
+  });
+
+  test("shows the new balance, and never the old one", async () => {
+    const { server } = await renderDelivery("picked_up");
+    const releaseWallet = server.hold("GET /wallet");
+    await confirmDelivery();
+    expect(screen.queryByText("126 000 GNF")).toBeNull();
+    await act(async () => releaseWallet());
+    expect(screen.getByText("142 000 GNF")).toBeOnTheScreen();
+  });
+
+  test("is shown as not yet credited until the network is back", async () => {
+    const app = await renderDelivery("picked_up");
+    await setConnected(app, false);
+    await confirmDelivery();
+    expect(screen.getByText("not yet credited")).toBeOnTheScreen();
+    await setConnected(app, true);
+    expect(await screen.findByText("added to your wallet")).toBeOnTheScreen();
+  });
+
+  test("leads back to Home, still online", async () => {
+    await renderDelivery("picked_up");
+    await confirmDelivery();
+    await pressWhenArmed("Continue");
+    expect(screen.getByText("You are online")).toBeOnTheScreen();
+  });
+});
+
+describe("a problem", () => {
+  test("before pickup shows its reason and that nothing was earned", async () => {
+    await renderDelivery("accepted");
+    await reportProblem("Merchant closed");
+    expect(screen.getByText("There is no earning for this delivery.")).toBeOnTheScreen();
+    expect(screen.getByText("Merchant closed")).toBeOnTheScreen();
+  });
+
+  test("after pickup gives the merchant's address and number for the return", async () => {
+    const { device } = await renderDelivery("picked_up");
+    await reportProblem("Customer unreachable");
+    await pressWhenArmed("Call the merchant");
+    expect(screen.getByText("Taouyah, en face du marché")).toBeOnTheScreen();
+    expect(device.links.opened).toEqual(["tel:+224621000001"]);
+  });
+
+  test("after pickup leads to Home once the return is confirmed", async () => {
+    await renderDelivery("picked_up");
+    await reportProblem("Customer unreachable");
+    await pressWhenArmed("Parcel returned");
+    await pressWhenArmed("Yes, it’s returned");
+    expect(screen.getByRole("switch")).toBeOnTheScreen();
+  });
+});
+
+describe("a cancellation by operations", () => {
+  test("before pickup offers a support mail with the delivery's reference", async () => {
+    const { server, device } = await renderDelivery("accepted");
+    const reference = formatShortId(server.state.activeDelivery.id);
+    await cancelAsReviewer(server);
+    await pressWhenArmed("Contact support");
+    expect(device.mail.drafts[0].subject).toContain(reference);
+  });
+
+  test("after pickup asks to return the parcel", async () => {
+    const { server } = await renderDelivery("picked_up");
+    await cancelAsReviewer(server);
+    expect(screen.getByText("Return the parcel")).toBeOnTheScreen();
+    expect(screen.getByText("Kolikry cancelled this delivery")).toBeOnTheScreen();
+  });
+});
+
+test("a refused step is explained before the delivery reopens at the server's state", async () => {
+  const { server } = await renderDelivery("accepted");
+  server.refuse("POST /deliveries/:id/step", "invalid_step");
+  await pressWhenArmed("Arrived at pickup");
+  expect(screen.getByText("Step not recorded")).toBeOnTheScreen();
+  await pressWhenArmed("Continue");
+  expect(screen.getByText("Arrived at pickup")).toBeOnTheScreen();
+});

@@ -1,0 +1,20 @@
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { StyleSheet } from "react-native";
+
+const ARMING_TIMEOUT_MS = 10_000;
+
+function isGuarded(element) {
+  if (!element) return false;
+  const { pointerEvents } = StyleSheet.flatten(element.props.style) ?? {};
+  return pointerEvents === "box-only" || isGuarded(element.parent);
+}
+
+/** Waits until the button called `name` is shown and no TapGuard blocks it, and presses it. */
+export async function pressWhenArmed(name) {
+  const getButton = () => screen.getByRole("button", { name });
+  await waitFor(() => expect(isGuarded(getButton())).toBe(false), {
+    timeout: ARMING_TIMEOUT_MS,
+    interval: 200,
+  });
+  await act(async () => fireEvent.press(getButton()));
+}
