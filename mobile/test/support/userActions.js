@@ -1,0 +1,43 @@
+// These helpers need fake timers.
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { DeviceEventEmitter, Platform } from "react-native";
+import { flushPromises } from "./startServices.js";
+import { advanceTime } from "./workActions.js";
+
+const TRANSITION_TIMEOUT_MS = 350;
+
+export const getButton = (name) => screen.getByRole("button", { name });
+
+/** Finishes two transitions in a row, such as one sheet closing and the next one opening. */
+export async function finishTransitions() {
+  await act(flushPromises);
+  await advanceTime(TRANSITION_TIMEOUT_MS);
+  await advanceTime(TRANSITION_TIMEOUT_MS);
+}
+
+/** Runs `action`, then waits for the requests and transitions that it starts. */
+export async function performAction(action) {
+  await act(async () => void action());
+  await finishTransitions();
+}
+
+export function pressControl(role, name) {
+  return performAction(() => fireEvent.press(screen.getByRole(role, { name })));
+}
+
+export function pressButton(name) {
+  return pressControl("button", name);
+}
+
+export function enterText(label, text) {
+  return performAction(() => fireEvent.changeText(screen.getByLabelText(label), text));
+}
+
+export function pressHardwareBack() {
+  return performAction(() => DeviceEventEmitter.emit("hardwareBackPress"));
+}
+
+/** Defines a test in the Android project only. */
+export function testOnAndroid(name, callback) {
+  if (Platform.OS === "android") test(name, callback);
+}
