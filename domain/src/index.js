@@ -1,4 +1,5 @@
 export * from "./application.js";
+export * from "./audit.js";
 export * from "./courier.js";
 export * from "./dates.js";
 export * from "./delivery.js";
@@ -10,5 +11,6 @@ export * from "./mobileMoney.js";
 export * from "./money.js";
 export * from "./phoneNumber.js";
 export * from "./reference.js";
+export * from "./reviewer.js";
 export * from "./text.js";
 export * from "./withdrawal.js";

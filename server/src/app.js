@@ -3,6 +3,7 @@ import {
   registerSignOutRoute,
   requireCourierSession,
 } from "./auth/routes.js";
+import { registerBackoffice } from "./backofficeApi.js";
 import { registerCourierRoutes } from "./couriers/routes.js";
 import { registerDeliveryRoutes } from "./deliveries/routes.js";
 import { createDispatcher } from "./dispatch/dispatcher.js";
@@ -49,6 +50,7 @@ export function buildServer(adapters) {
     // Each scope has its own authentication hook.
     api.register(async (scope) => registerCourierApi(scope, dependencies));
     api.register(async (scope) => registerIntakeRoutes(scope, dependencies));
+    api.register((scope) => registerBackoffice(scope, dependencies));
   });
   return server;
 }

@@ -1,0 +1,5 @@
+import { listAuditEntries } from "./queries.js";
+
+export function getAuditLog({ database }, query) {
+  return listAuditEntries(database, query);
+}

@@ -1,0 +1,62 @@
+import path from "node:path";
+import cookie from "@fastify/cookie";
+import helmet from "@fastify/helmet";
+import staticFiles from "@fastify/static";
+import { registerAuditRoute } from "./audit/routes.js";
+import { refuseCrossOriginWrites, requireReviewerSession } from "./reviewers/access.js";
+import { BACKOFFICE_PATH } from "./reviewers/backofficeUrl.js";
+import {
+  registerReviewerSessionRoutes,
+  registerReviewerSignInRoutes,
+  registerTeamRoutes,
+} from "./reviewers/routes.js";
+
+const BUILD_DIRECTORY = path.join(import.meta.dirname, "../../backoffice/dist");
+
+// Every resource is same-origin, so upgrade-insecure-requests would only break plain HTTP on loopback.
+const HELMET_OPTIONS = {
+  contentSecurityPolicy: {
+    directives: {
+      fontSrc: ["'self'"],
+      imgSrc: ["'self'", "data:", "blob:"],
+      styleSrc: ["'self'", "'unsafe-inline'"],
+      upgradeInsecureRequests: null,
+    },
+  },
+};
+
+function serveWebApp(scope) {
+  scope.register(staticFiles, { root: BUILD_DIRECTORY, serve: false, suppressWarning: true });
+
+  // Asset names hold a content hash.
+  scope.get(`${BACKOFFICE_PATH}/assets/:fileName`, (request, reply) =>
+    reply.sendFile(`assets/${request.params.fileName}`, { immutable: true, maxAge: "1y" }),
+  );
+  // The browser's router resolves every other path.
+  scope.get(`${BACKOFFICE_PATH}/*`, (request, reply) => reply.sendFile("index.html"));
+  scope.get(BACKOFFICE_PATH, (request, reply) => reply.redirect(`${BACKOFFICE_PATH}/`));
+}
+
+function registerReviewerApi(scope, dependencies) {
+  requireReviewerSession(scope, dependencies);
+  registerReviewerSessionRoutes(scope, dependencies);
+  registerTeamRoutes(scope, dependencies);
+  registerAuditRoute(scope, dependencies);
+}
+
+async function registerAdminApi(api, dependencies) {
+  await api.register(cookie);
+  api.addHook("onRequest", async (request, reply) => {
+    reply.header("Cache-Control", "no-store");
+  });
+  refuseCrossOriginWrites(api, dependencies);
+  registerReviewerSignInRoutes(api, dependencies);
+  api.register(async (scope) => registerReviewerApi(scope, dependencies));
+}
+
+/** Registers the web app at /backoffice/ and its API at /admin/. */
+export async function registerBackoffice(server, dependencies) {
+  await server.register(helmet, HELMET_OPTIONS);
+  server.register(async (scope) => serveWebApp(scope));
+  server.register((scope) => registerAdminApi(scope, dependencies));
+}

@@ -1,0 +1,117 @@
+import sql, { empty } from "sql-template-tag";
+import { queryPage } from "../platform/pagination.js";
+import { insertRow, updateRow } from "../platform/rows.js";
+
+/** Selects reviewers with the columns that an administrator may see. */
+const SELECT_REVIEWERS = sql`
+  SELECT id, email, full_name, role, status, created_at, last_signed_in_at,
+    (SELECT count(*) FROM withdrawals WHERE claimed_by = reviewers.id AND state = 'processing')
+      AS claimed_withdrawal_count
+  FROM reviewers`;
+
+export function insertReviewer(client, values) {
+  return insertRow(client, "reviewers", values);
+}
+
+export function updateReviewer(client, reviewerId, values) {
+  return updateRow(client, "reviewers", reviewerId, values);
+}
+
+export function findReviewer(client, reviewerId) {
+  return client.queryRow(sql`${SELECT_REVIEWERS} WHERE id = ${reviewerId}`);
+}
+
+export function listReviewers(client, { cursor, limit }) {
+  const page = { sortKey: "createdAt", direction: "ascending", cursor, limit };
+  return queryPage(client, SELECT_REVIEWERS, page);
+}
+
+export function findEnabledReviewerByEmail(client, email) {
+  return client.queryRow(sql`
+    SELECT * FROM reviewers WHERE email = ${email} AND status <> 'disabled'`);
+}
+
+export function lockReviewer(transaction, reviewerId) {
+  return transaction.queryRow(sql`
+    SELECT * FROM reviewers WHERE id = ${reviewerId} FOR NO KEY UPDATE`);
+}
+
+/** Serializes changes of role and status, so that parallel ones cannot remove every administrator. */
+export async function lockTeam(transaction) {
+  await transaction.executeStatement(sql`SELECT pg_advisory_xact_lock(hashtext('team'))`);
+}
+
+export function findActiveAdministrator(client) {
+  return client.queryRow(sql`
+    SELECT id FROM reviewers WHERE role = 'administrator' AND status = 'active' LIMIT 1`);
+}
+
+export function insertSession(client, values) {
+  return insertRow(client, "reviewer_sessions", values);
+}
+
+export function findReviewerBySession(client, tokenHash, now) {
+  return client.queryRow(sql`
+    SELECT id, role, full_name, email
+    FROM reviewer_sessions JOIN reviewers ON id = reviewer_id
+    WHERE token_hash = ${tokenHash} AND expires_at > ${now} AND status = 'active'`);
+}
+
+export function deleteSession(client, tokenHash) {
+  return client.executeStatement(
+    sql`DELETE FROM reviewer_sessions WHERE token_hash = ${tokenHash}`,
+  );
+}
+
+export function insertPasswordToken(client, values) {
+  return insertRow(client, "reviewer_password_tokens", values);
+}
+
+export function findReviewerByPasswordToken(client, tokenHash, now) {
+  return client.queryRow(sql`
+    SELECT id, full_name, email, status
+    FROM reviewer_password_tokens JOIN reviewers ON id = reviewer_id
+    WHERE token_hash = ${tokenHash} AND expires_at > ${now} AND status <> 'disabled'`);
+}
+
+async function deleteSessionsAndTokens(client, condition) {
+  await client.executeStatement(sql`DELETE FROM reviewer_sessions WHERE ${condition}`);
+  await client.executeStatement(sql`DELETE FROM reviewer_password_tokens WHERE ${condition}`);
+}
+
+export function deleteCredentialsOfReviewer(client, reviewerId) {
+  return deleteSessionsAndTokens(client, sql`reviewer_id = ${reviewerId}`);
+}
+
+export function deleteCredentialsExpiredAt(client, now) {
+  return deleteSessionsAndTokens(client, sql`expires_at <= ${now}`);
+}
+
+/** Serializes attempts across processes, so that parallel ones cannot exceed a rate limit. */
+export async function lockAttempts(transaction) {
+  await transaction.executeStatement(sql`
+    SELECT pg_advisory_xact_lock(hashtext('reviewer_attempts'))`);
+}
+
+export function insertAttempt(client, values) {
+  return insertRow(client, "reviewer_attempts", values);
+}
+
+/** Returns the `rank`-th newest attempt after `since` that matches `emailHash` and `ipHash`, if given. */
+export function findNthNewestAttempt(client, { kind, rank, since, emailHash, ipHash }) {
+  return client.queryRow(sql`
+    SELECT created_at FROM reviewer_attempts
+    WHERE kind = ${kind} AND created_at > ${since}
+      ${emailHash ? sql`AND email_hash = ${emailHash}` : empty}
+      ${ipHash ? sql`AND ip_hash = ${ipHash}` : empty}
+    ORDER BY created_at DESC OFFSET ${rank - 1} LIMIT 1`);
+}
+
+export function deleteAttempts(client, { emailHash, ipHash }) {
+  return client.executeStatement(sql`
+    DELETE FROM reviewer_attempts WHERE email_hash = ${emailHash} AND ip_hash = ${ipHash}`);
+}
+
+export function deleteAttemptsCreatedBefore(client, cutoff) {
+  return client.executeStatement(sql`DELETE FROM reviewer_attempts WHERE created_at < ${cutoff}`);
+}
