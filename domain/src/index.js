@@ -9,6 +9,7 @@ export * from "./geo.js";
 export * from "./limits.js";
 export * from "./mobileMoney.js";
 export * from "./money.js";
+export * from "./operations.js";
 export * from "./phoneNumber.js";
 export * from "./reference.js";
 export * from "./reviewer.js";

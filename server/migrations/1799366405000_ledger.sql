@@ -16,11 +16,15 @@ CREATE TABLE withdrawals (
   number text, -- null once the courier is deleted, like reference and failure_reason
   state text NOT NULL DEFAULT 'requested'
     CHECK (state IN ('requested', 'processing', 'paid', 'failed')),
+  is_closing boolean NOT NULL DEFAULT false, -- opened by a reviewer for a balance below the minimum
   claimed_by uuid REFERENCES reviewers,
+  export_id uuid, -- shared by the rows of one CSV file
   reference text,
   failure_reason text,
   created_at timestamptz(3) NOT NULL,
   claimed_at timestamptz(3),
+  exported_at timestamptz(3),
+  reassigned_at timestamptz(3),
   settled_at timestamptz(3),
   UNIQUE (courier_id, idempotency_key),
   CONSTRAINT withdrawals_claimant_once_claimed CHECK ((claimed_by IS NULL) = (state = 'requested')),

@@ -1,12 +1,14 @@
 // The child process of `startServerProcess`.
 import * as courierFixtures from "./courierFixtures.js";
 import * as deliveryFixtures from "./deliveryFixtures.js";
+import * as operationsFixtures from "./operationsFixtures.js";
 import * as reviewerFixtures from "./reviewerFixtures.js";
 import { startTestServer } from "./testServer.js";
 
 const FIXTURES = {
   ...courierFixtures,
   ...deliveryFixtures,
+  ...operationsFixtures,
   ...reviewerFixtures,
   advanceClock: ({ advanceClock }, durationMs) => advanceClock(durationMs),
 };
