@@ -31,7 +31,8 @@ export function createAlerts({ device, i18n, courier, offers, deliveries }) {
     const hasDelivery = selectActiveDelivery(deliveries.store.getState()) !== null;
     setRinging(isUnanswered);
     setNotifiedOffer(isUnanswered && !appState.isActive() ? offerState.offer : null);
-    setKeepAwake(isOfferOpen(offerState) || hasDelivery);
+    // Android sets this flag on the current activity, and there may be none in the background.
+    setKeepAwake(appState.isActive() && (isOfferOpen(offerState) || hasDelivery));
   }
 
   /**

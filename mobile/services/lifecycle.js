@@ -37,8 +37,6 @@ export function createLifecycle(services) {
   }
 
   function handleNetworkChange(isConnected) {
-    // Android repeats this event whenever the signal strength changes.
-    if (isConnected === connectivity.store.getState().isConnected) return;
     connectivity.setConnected(isConnected);
     if (isConnected) sync.resume();
   }

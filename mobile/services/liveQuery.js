@@ -16,8 +16,10 @@ export function createLiveQuery(queryClient, name, fetchData) {
   }
 
   function setData(data) {
-    // A response that is still in flight may be older than `data`.
-    queryClient.cancelQueries({ queryKey });
+    // A response in flight may be older or newer than `data`, so its request is repeated.
+    if (queryClient.isFetching({ queryKey })) {
+      queryClient.cancelQueries({ queryKey }).then(refreshTask.run);
+    }
     queryClient.setQueryData(queryKey, data);
   }
 

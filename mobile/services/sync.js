@@ -10,7 +10,11 @@ export function createSync(services) {
     ready: refreshAll,
     offer: offers.applyOffer,
     wallet: wallet.setData,
-    status: courier.setData,
+    status(data) {
+      courier.setData(data);
+      // The phone's own changes cause no event, so a delayed event could otherwise undo one.
+      courier.refresh();
+    },
     delivery: deliveries.applyDelivery,
   };
 

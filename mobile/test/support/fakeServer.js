@@ -73,8 +73,8 @@ export function createFakeServer(initialState) {
     if (!isReachable) throwTransportError("network_error");
     const request = parseRequest(config);
     requests.push(request);
-    const hold = holds.get(request.route);
-    return handleRequest(request).finally(() => hold);
+    const responseDelay = holds.get(request.route);
+    return handleRequest(request).finally(() => responseDelay);
   }
 
   /** Handles requests at once, but delays their responses until the result is called. */

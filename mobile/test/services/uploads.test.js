@@ -1,0 +1,112 @@
+import { MAX_BACKOFF_MS } from "../../services/retry.js";
+import { buildDraftCourier } from "../support/fixtures.js";
+import { flushPromises, startServices } from "../support/startServices.js";
+
+jest.useFakeTimers();
+
+const getUploadedKinds = (services) => services.courier.getData().documents.map(({ kind }) => kind);
+
+async function startApplication() {
+  const context = await startServices({ courier: buildDraftCourier() });
+  async function pickPhoto(kind) {
+    await context.services.uploads.pickPhoto(kind, "camera");
+    await flushPromises();
+  }
+  return { ...context, pickPhoto };
+}
+
+test("a photo is uploaded as multipart form data, with its kind before its file", async () => {
+  const { server, pickPhoto } = await startApplication();
+
+  await pickPhoto("id_card");
+
+  const [{ headers, body }] = server.getRequests("POST /documents");
+  expect(headers["Content-Type"]).toBe("multipart/form-data");
+  expect([...body.keys()]).toEqual(["kind", "file"]);
+});
+
+test("only the selfie asks for the front camera", async () => {
+  const { device, pickPhoto } = await startApplication();
+
+  await pickPhoto("id_card");
+  await pickPhoto("selfie");
+
+  expect(device.photos.requests.map(({ isSelfie }) => isSelfie)).toEqual([false, true]);
+});
+
+test("cancelling the picker uploads nothing", async () => {
+  const { server, device, pickPhoto } = await startApplication();
+  device.photos.nextUri = null;
+
+  await pickPhoto("id_card");
+
+  expect(server.getRequests("POST /documents")).toEqual([]);
+});
+
+test("a denied camera permission is reported", async () => {
+  const { device, pickPhoto } = await startApplication();
+  device.photos.isCameraAllowed = false;
+
+  await expect(pickPhoto("id_card")).rejects.toMatchObject({ code: "camera_denied" });
+});
+
+test("a retry uploads only its own slot", async () => {
+  const { server, services, pickPhoto } = await startApplication();
+  server.fail("POST /documents");
+  await pickPhoto("id_card");
+  await pickPhoto("selfie");
+  server.restore("POST /documents");
+
+  await services.uploads.retry("selfie");
+
+  expect(getUploadedKinds(services)).toEqual(["selfie"]);
+});
+
+test("an interrupted upload is repeated when the connection returns", async () => {
+  const { server, services, pickPhoto } = await startApplication();
+  server.setReachable(false);
+  await pickPhoto("id_card");
+
+  server.setReachable(true);
+  await jest.advanceTimersByTimeAsync(MAX_BACKOFF_MS);
+
+  expect(getUploadedKinds(services)).toEqual(["id_card"]);
+});
+
+test("an unfinished upload is repeated after a restart", async () => {
+  const { server, pickPhoto, relaunch } = await startApplication();
+  server.fail("POST /documents");
+  await pickPhoto("vehicle_doc");
+  server.restore("POST /documents");
+
+  expect(getUploadedKinds(await relaunch())).toEqual(["vehicle_doc"]);
+});
+
+test("a photo taken while the app was killed is recovered into its slot", async () => {
+  const { device, services, relaunch } = await startApplication();
+  device.photos.pickPhoto = () => new Promise(() => {});
+  services.uploads.pickPhoto("selfie", "camera");
+  await flushPromises();
+  device.photos.pendingUri = "file:///cache/pending.jpg";
+
+  expect(getUploadedKinds(await relaunch())).toEqual(["selfie"]);
+});
+
+test("the form is restored as typed after the app was killed", async () => {
+  const { services, relaunch } = await startApplication();
+  const draft = { values: { fullName: "Mamadou", momoNumber: "622 1" }, stepIndex: 2 };
+  services.application.saveDraft(draft);
+  await flushPromises();
+
+  expect((await relaunch()).application.getDraft()).toEqual(draft);
+});
+
+test("signing out deletes the photos from the phone", async () => {
+  const { device, services, pickPhoto } = await startApplication();
+  await pickPhoto("id_card");
+  device.photos.deletedUris = [];
+
+  await services.account.signOut();
+
+  expect(device.photos.deletedUris).toEqual([device.photos.nextUri]);
+});
