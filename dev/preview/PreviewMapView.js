@@ -17,8 +17,11 @@ const CITY_BOUNDS = {
   west: CONAKRY_CENTER.lon - 0.05,
 };
 
-// In drawing order. `width` is in pixels at REFERENCE_SCALE, in pixels per degree.
+// Scales are in pixels per degree.
+const MIN_SCALE = 1200;
 const REFERENCE_SCALE = 30_000;
+
+// In drawing order. `width` is in pixels at REFERENCE_SCALE.
 const ROAD_LAYERS = [
   { kind: "residential", width: 5, color: MAP_COLORS.road },
   { kind: "secondary", width: 10, color: MAP_COLORS.roadOutline },
@@ -39,10 +42,11 @@ function toGeometryEntry({ properties, geometry }) {
 /** Fits `bounds` into the uncovered part of the view. Near the equator a degree is about square. */
 function createProjection({ north, south, east, west }, { width, height }, padding) {
   const visibleHeight = height - padding.top - padding.bottom;
-  const scale = Math.min(
-    Math.max(1, width - 2 * MAP_EDGE_PADDING) / (east - west),
-    Math.max(1, visibleHeight - 2 * MAP_EDGE_PADDING) / (north - south),
+  const fittingScale = Math.min(
+    (width - 2 * MAP_EDGE_PADDING) / (east - west),
+    (visibleHeight - 2 * MAP_EDGE_PADDING) / (north - south),
   );
+  const scale = Math.max(MIN_SCALE, fittingScale);
 
   function projectPoint({ lat, lon }) {
     return [

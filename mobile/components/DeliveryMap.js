@@ -22,7 +22,7 @@ export function DeliveryMap({
   const isMotionReduced = useReducedMotion();
 
   const { markers, routes, bounds } = useMemo(() => {
-    const layers = getDeliveryLayers(delivery, leg);
+    const layers = getDeliveryLayers(delivery, leg, position);
     if (position) layers.markers.push({ kind: "courier", point: position });
     const points = [
       ...layers.markers.map((marker) => marker.point),

@@ -5,11 +5,11 @@ import { StyleSheet, View } from "react-native";
 export const TAP_GUARD_DELAY_MS = 600;
 
 /**
- * Blocks touches on `children` for TAP_GUARD_DELAY_MS after mounting and after `resetKey` changes.
- * A touch in that interval was aimed at whatever was on screen before.
+ * Blocks touches on `children` for TAP_GUARD_DELAY_MS after `resetKey` changes and, unless
+ * `isInitiallyArmed`, after mounting. Such a touch was aimed at whatever was on screen before.
  */
-export function TapGuard({ resetKey, style, children }) {
-  const [armedKey, setArmedKey] = useState(null);
+export function TapGuard({ resetKey, isInitiallyArmed = false, style, children }) {
+  const [armedKey, setArmedKey] = useState(isInitiallyArmed ? resetKey : null);
 
   useEffect(() => {
     const timer = setTimeout(() => setArmedKey(resetKey), TAP_GUARD_DELAY_MS);

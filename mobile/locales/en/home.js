@@ -48,10 +48,6 @@ export default {
       message:
         "We got no position for {{minutes}} minutes: the network dropped, or the phone stopped Kolikry to save battery.",
     },
-    problem_after_pickup: {
-      title: "Parcel to return",
-      message: "Go back online once the merchant has the parcel.",
-    },
     location_denied: {
       title: "Location access denied",
       message: "Allow Kolikry to use your location while you use the app.",

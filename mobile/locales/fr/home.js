@@ -1,8 +1,8 @@
 export default {
   today: {
     summary_zero: "Aujourd’hui",
-    summary_one: "Aujourd’hui · {{count}} course",
-    summary_other: "Aujourd’hui · {{count}} courses",
+    summary_one: "Aujourd’hui · {{count}}\u00a0course",
+    summary_other: "Aujourd’hui · {{count}}\u00a0courses",
     unavailable: "Voir mes gains",
     hint: "Ouvre le portefeuille",
   },
@@ -10,11 +10,11 @@ export default {
   switchLabel: "Mode en ligne",
   status: {
     offline: {
-      title: "Vous êtes hors ligne",
+      title: "Vous êtes hors\u00a0ligne",
       message: "Passez en ligne pour recevoir des courses.",
     },
     blocked: {
-      title: "Vous êtes hors ligne",
+      title: "Vous êtes hors\u00a0ligne",
       message: "Vous ne pouvez pas recevoir de courses pour le moment.",
     },
     locating: { title: "Localisation…", message: "Nous cherchons votre position GPS." },
@@ -56,13 +56,9 @@ export default {
       message: "Après le {{date}}, vous ne pourrez plus passer en ligne.",
     },
     position_timeout: {
-      title: "Nous vous avons mis hors ligne",
+      title: "Nous vous avons mis hors\u00a0ligne",
       message:
-        "Aucune position reçue pendant {{minutes}} minutes : réseau coupé, ou Kolikry arrêté pour économiser la batterie.",
-    },
-    problem_after_pickup: {
-      title: "Colis à rapporter",
-      message: "Repassez en ligne une fois le colis rendu au commerce.",
+        "Aucune position reçue pendant {{minutes}}\u00a0minutes : réseau coupé, ou Kolikry arrêté pour économiser la batterie.",
     },
     location_denied: {
       title: "Localisation refusée",

@@ -1,7 +1,5 @@
 import { getLicenceStatus, getOnlineRefusal } from "@kolikry/domain";
 
-const EXPLAINED_OFFLINE_REASONS = ["position_timeout", "problem_after_pickup"];
-
 /** Returns the key of `home.status` that describes the shift. */
 export function getShiftStatus({ onlineSwitch, courier, isConnected, now }) {
   const { isOnline, phase, trackingProblem } = onlineSwitch;
@@ -25,7 +23,7 @@ export function getNoticeCode({ onlineSwitch, courier, now }) {
     problem,
     isOnline && onlineSwitch.trackingProblem,
     isOnline && onlineSwitch.isForegroundOnly && "foreground_only",
-    EXPLAINED_OFFLINE_REASONS.includes(offlineReason) && offlineReason,
+    offlineReason === "position_timeout" && offlineReason,
     isOnline && onlineSwitch.areNotificationsBlocked && "notifications_blocked",
     licenceStatus === "expiring" && "licence_expiring",
   ].find(Boolean);

@@ -1,9 +1,11 @@
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { BottomSheet } from "../../components/BottomSheet.js";
 import { Button } from "../../components/Button.js";
 import { RouteStops } from "../../components/RouteStops.js";
 import { StatusMessage } from "../../components/StatusMessage.js";
 import { TapGuard } from "../../components/TapGuard.js";
+import { SPACING } from "../../constants/theme.js";
 import { OfferActions } from "./components/OfferActions.js";
 import { OfferHeader } from "./components/OfferHeader.js";
 import { OfferMap } from "./components/OfferMap.js";
@@ -33,7 +35,7 @@ export function OfferSheet() {
         )
       }
       footer={
-        <TapGuard resetKey={`${offer.id}:${hasEnded}`}>
+        <TapGuard resetKey={`${offer.id}:${hasEnded}`} style={styles.footer}>
           {hasEnded ? (
             <Button label={t("common.continue")} variant="dark" onPress={() => dismiss()} />
           ) : (
@@ -63,3 +65,7 @@ export function OfferSheet() {
     </BottomSheet>
   );
 }
+
+const styles = StyleSheet.create({
+  footer: { paddingTop: SPACING.xs },
+});

@@ -3,7 +3,7 @@ import { act, screen } from "@testing-library/react-native";
 import { buildCourier, buildDelivery, buildWallet } from "../support/fixtures.js";
 import { pressWhenArmed } from "../support/pressWhenArmed.js";
 import { renderApp } from "../support/renderApp.js";
-import { setConnected } from "../support/workActions.js";
+import { getMapProps, setConnected } from "../support/workActions.js";
 
 function renderDelivery(state) {
   return renderApp({
@@ -88,6 +88,14 @@ describe("a problem", () => {
     expect(device.links.opened).toEqual(["tel:+224621000001"]);
   });
 
+  test("after pickup draws only the part of the trip that the courier has covered", async () => {
+    const { server, device } = await renderDelivery("picked_up");
+    const { pickupLat, pickupLon } = server.state.activeDelivery;
+    await reportProblem("Parcel damaged or too big");
+    await act(async () => device.location.moveTo({ lat: pickupLat, lon: pickupLon }));
+    expect(getMapProps().routes[0].points).toEqual([{ lat: pickupLat, lon: pickupLon }]);
+  });
+
   test("after pickup leads to Home once the return is confirmed", async () => {
     await renderDelivery("picked_up");
     await reportProblem("Customer unreachable");
@@ -118,7 +126,7 @@ test("a refused step is explained before the delivery reopens at the server's st
   const { server } = await renderDelivery("accepted");
   server.refuse("POST /deliveries/:id/step", "invalid_step");
   await pressWhenArmed("Arrived at pickup");
-  expect(screen.getByText("Step not recorded")).toBeOnTheScreen();
+  expect(screen.getByText("Step refused")).toBeOnTheScreen();
   await pressWhenArmed("Continue");
   expect(screen.getByText("Arrived at pickup")).toBeOnTheScreen();
 });

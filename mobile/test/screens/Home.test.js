@@ -29,6 +29,13 @@ describe("the online switch", () => {
     expect(screen.getByText("You are offline")).toBeOnTheScreen();
   });
 
+  test("switches once on a double tap", async () => {
+    await renderApp({ courier: buildCourier({ isOnline: true }) });
+    await pressSwitch();
+    await pressSwitch();
+    expect(getSwitch()).not.toBeChecked();
+  });
+
   test("is busy until the first GPS fix", async () => {
     const { device } = await renderApp();
     device.location.getCurrentPosition = () => new Promise(() => {});

@@ -4,10 +4,11 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Badge } from "../../../components/Badge.js";
 import { BottomSheet } from "../../../components/BottomSheet.js";
+import { Button } from "../../../components/Button.js";
 import { ConfirmDialog } from "../../../components/ConfirmDialog.js";
-import { DeliverySupportButton } from "../../../components/DeliverySupportButton.js";
 import { ListRow } from "../../../components/ListRow.js";
 import { SPACING } from "../../../constants/theme.js";
+import { useDeliverySupport } from "../../../hooks/useDeliverySupport.js";
 
 const REASON_ICONS = {
   merchant_closed: "store-off-outline",
@@ -22,6 +23,7 @@ const REASON_ICONS = {
 /** The list of reasons, followed by a confirmation. `onReport` receives the confirmed reason. */
 export function ProblemSheet({ delivery, isVisible, onClose, onReport }) {
   const { t } = useTranslation();
+  const contactSupport = useDeliverySupport(delivery);
   const [selectedReason, setSelectedReason] = useState(null);
   const [isConfirming, setIsConfirming] = useState(false);
 
@@ -36,13 +38,25 @@ export function ProblemSheet({ delivery, isVisible, onClose, onReport }) {
     onReport(selectedReason);
   }
 
+  function openSupportMail() {
+    onClose();
+    contactSupport();
+  }
+
   return (
     <>
       <BottomSheet
         isVisible={isVisible}
         onClose={onClose}
         title={t("delivery.problem.title")}
-        footer={<DeliverySupportButton delivery={delivery} onPress={onClose} />}
+        footer={
+          <Button
+            label={t("common.contactSupport")}
+            icon="email-outline"
+            variant="text"
+            onPress={openSupportMail}
+          />
+        }
       >
         <View>
           {PROBLEM_REASONS.map((reason) => (

@@ -1,8 +1,12 @@
 import { formatShortId } from "@kolikry/domain";
 import { useTranslation } from "react-i18next";
-import { DeliverySupportButton } from "../../../components/DeliverySupportButton.js";
+import { StyleSheet } from "react-native";
+import { Button } from "../../../components/Button.js";
+import { Divider } from "../../../components/Divider.js";
 import { KeyValueRow } from "../../../components/KeyValueRow.js";
+import { ListRow } from "../../../components/ListRow.js";
 import { COLORS } from "../../../constants/theme.js";
+import { useDeliverySupport } from "../../../hooks/useDeliverySupport.js";
 import { describeError } from "../../../utils/describeError.js";
 import { OutcomeLayout } from "./OutcomeLayout.js";
 
@@ -12,6 +16,7 @@ const REFUSED_MARK = { icon: "exclamation-thick", color: COLORS.warning, iconCol
 /** A cancellation with no parcel to return, or a step that the server refused. */
 export function InterruptedOutcome({ outcome: { type, delivery, errorCode }, onDismiss }) {
   const { t } = useTranslation();
+  const contactSupport = useDeliverySupport(delivery);
   const isRefused = type === "refused";
 
   return (
@@ -23,7 +28,8 @@ export function InterruptedOutcome({ outcome: { type, delivery, errorCode }, onD
       }
       onDismiss={onDismiss}
     >
-      <KeyValueRow label={t("delivery.merchant")} value={delivery.merchantName} />
+      <ListRow icon="storefront-outline" title={delivery.merchantName} style={styles.merchant} />
+      <Divider />
       {type === "problem" && (
         <KeyValueRow
           label={t("delivery.reason")}
@@ -35,7 +41,16 @@ export function InterruptedOutcome({ outcome: { type, delivery, errorCode }, onD
         value={formatShortId(delivery.id)}
         isSelectable
       />
-      <DeliverySupportButton delivery={delivery} />
+      <Button
+        label={t("common.contactSupport")}
+        variant="secondary"
+        isCompact
+        onPress={contactSupport}
+      />
     </OutcomeLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  merchant: { paddingHorizontal: 0, paddingVertical: 0 },
+});

@@ -17,7 +17,7 @@ export function OutcomeLayout({ mark, title, amount, message, onDismiss, childre
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       <ScreenStatusBar style="light" />
-      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.summary}>
+      <View style={styles.summary}>
         <OutcomeMark {...mark} />
         <View accessible accessibilityRole="header" aria-live="polite" style={styles.text}>
           <AppText variant="subtitle" color={COLORS.textOnDark} align="center">
@@ -28,9 +28,13 @@ export function OutcomeLayout({ mark, title, amount, message, onDismiss, childre
             {message}
           </AppText>
         </View>
-      </ScrollView>
+      </View>
       <BottomPanel>
-        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.details}>
+        <ScrollView
+          alwaysBounceVertical={false}
+          persistentScrollbar
+          contentContainerStyle={styles.details}
+        >
           {children}
         </ScrollView>
         <TapGuard>

@@ -13,7 +13,9 @@ const DISCS = [
 
 export function OutcomeMark({ icon, color, iconColor }) {
   const scale = useAnimatedNumber(1, ENTRANCE);
-  const size = useWindowDimensions().height * WINDOW_HEIGHT_RATIO;
+  const { height, fontScale } = useWindowDimensions();
+  // The mark shrinks to leave room for enlarged text.
+  const size = (height * WINDOW_HEIGHT_RATIO) / fontScale;
 
   return (
     <Animated.View style={[styles.mark, { width: size, height: size, transform: [{ scale }] }]}>

@@ -5,13 +5,14 @@ import { AppText } from "../../../components/AppText.js";
 import { Button } from "../../../components/Button.js";
 import { ConfirmDialog } from "../../../components/ConfirmDialog.js";
 import { DeliveryLayout } from "../../../components/DeliveryLayout.js";
-import { DeliverySupportButton } from "../../../components/DeliverySupportButton.js";
 import { Destination } from "../../../components/Destination.js";
 import { IconTile } from "../../../components/IconTile.js";
+import { Notice } from "../../../components/Notice.js";
 import { ParcelBadge } from "../../../components/ParcelBadge.js";
 import { TapGuard } from "../../../components/TapGuard.js";
 import { COLORS, SPACING } from "../../../constants/theme.js";
 import { useCallPhone } from "../../../hooks/useCallPhone.js";
+import { useDeliverySupport } from "../../../hooks/useDeliverySupport.js";
 
 function ReturnActions({ delivery, onDismiss }) {
   const { t } = useTranslation();
@@ -52,29 +53,30 @@ function ReturnActions({ delivery, onDismiss }) {
 /** A cancellation after pickup: where to take the parcel back. */
 export function ParcelReturn({ outcome: { type, delivery }, onDismiss }) {
   const { t } = useTranslation();
+  const contactSupport = useDeliverySupport(delivery);
 
   return (
     <DeliveryLayout
       delivery={delivery}
       leg="return"
       title={t("delivery.returnParcel.title")}
-      subtitle={t(`delivery.returnParcel.${type}`)}
+      subtitle={t("delivery.returnParcel.subtitle")}
       trailing={<IconTile icon="arrow-u-left-top" tone="brand" />}
       footer={<ReturnActions delivery={delivery} onDismiss={onDismiss} />}
     >
+      {type === "cancelled" && (
+        <Notice
+          tone="danger"
+          title={t("delivery.ended.cancelled.title")}
+          actionLabel={t("delivery.returnParcel.alreadyDelivered")}
+          onAction={contactSupport}
+        />
+      )}
       <AppText variant="label" color={COLORS.textMuted} style={styles.label}>
         {t("delivery.returnParcel.destination")}
       </AppText>
       <Destination name={delivery.merchantName} address={delivery.pickupAddress} />
       <ParcelBadge delivery={delivery} />
-      {type === "cancelled" && (
-        <>
-          <AppText variant="secondary" color={COLORS.textMuted}>
-            {t("delivery.returnParcel.alreadyDelivered")}
-          </AppText>
-          <DeliverySupportButton delivery={delivery} />
-        </>
-      )}
     </DeliveryLayout>
   );
 }

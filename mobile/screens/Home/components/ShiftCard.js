@@ -2,6 +2,7 @@ import { useIsFocused } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { AppText } from "../../../components/AppText.js";
+import { TapGuard } from "../../../components/TapGuard.js";
 import { COLORS, RADII, SHADOWS, SPACING } from "../../../constants/theme.js";
 import { OnlineSwitch } from "./OnlineSwitch.js";
 import { ShiftNotice } from "./ShiftNotice.js";
@@ -14,7 +15,7 @@ export function ShiftCard({ shift, onLayout }) {
   return (
     <View style={styles.card} onLayout={onLayout}>
       {shift.noticeCode && (
-        <ScrollView alwaysBounceVertical={false} style={styles.notice}>
+        <ScrollView alwaysBounceVertical={false} persistentScrollbar style={styles.notice}>
           <ShiftNotice code={shift.noticeCode} onRetry={shift.toggleOnline} />
         </ScrollView>
       )}
@@ -26,12 +27,14 @@ export function ShiftCard({ shift, onLayout }) {
               {t(`home.status.${shift.status}.message`)}
             </AppText>
           </View>
-          <OnlineSwitch
-            isOnline={shift.isOnline}
-            isBusy={shift.isBusy}
-            isDisabled={!shift.isConnected}
-            onToggle={shift.toggleOnline}
-          />
+          <TapGuard isInitiallyArmed resetKey={shift.isOnline}>
+            <OnlineSwitch
+              isOnline={shift.isOnline}
+              isBusy={shift.isBusy}
+              isDisabled={!shift.isConnected}
+              onToggle={shift.toggleOnline}
+            />
+          </TapGuard>
         </View>
         {shift.status === "online" && isFocused && <WaitingBar />}
       </View>

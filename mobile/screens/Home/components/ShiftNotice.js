@@ -16,7 +16,6 @@ const ACCOUNT_NOTICES = {
   suspended: { tone: "danger", icon: "account-lock", actionName: "openApplication" },
   licence_expired: { tone: "danger", icon: "card-account-details", actionName: "sendLicence" },
   licence_expiring: { tone: "warning", icon: "card-account-details", actionName: "sendLicence" },
-  problem_after_pickup: { tone: "neutral", icon: "package-variant" },
 };
 
 function AccountNotice({ code }) {
@@ -40,7 +39,7 @@ function AccountNotice({ code }) {
       {...appearance}
       title={t(`home.notices.${code}.title`)}
       message={t(`home.notices.${code}.message`, { date: formatDate(courier.licenceExpiry) })}
-      actionLabel={actionName && t(`home.actions.${actionName}`)}
+      actionLabel={t(`home.actions.${actionName}`)}
       onAction={actions[actionName]}
     />
   );

@@ -5,6 +5,8 @@ import { useAnimationLoop } from "../../../hooks/useAnimationLoop.js";
 const PULSE_DURATION_MS = 2400;
 const HALO_SIZE = 120;
 const WAVE_SIZE = 240;
+// The pulse lies over the map, so its centre is open to leave the courier's marker untinted.
+const HOLE_SIZE = 24;
 const STILL_PROGRESS = new Animated.Value(0.6);
 
 /** A wave that spreads from the centre of the map area that `padding` leaves visible. */
@@ -34,7 +36,18 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     pointerEvents: "none",
   },
-  circle: { position: "absolute", backgroundColor: COLORS.brand },
-  wave: { width: WAVE_SIZE, height: WAVE_SIZE, borderRadius: WAVE_SIZE / 2 },
-  halo: { width: HALO_SIZE, height: HALO_SIZE, borderRadius: HALO_SIZE / 2, opacity: 0.1 },
+  circle: { position: "absolute", borderColor: COLORS.brand },
+  wave: {
+    width: WAVE_SIZE,
+    height: WAVE_SIZE,
+    borderRadius: WAVE_SIZE / 2,
+    borderWidth: (WAVE_SIZE - HOLE_SIZE) / 2,
+  },
+  halo: {
+    width: HALO_SIZE,
+    height: HALO_SIZE,
+    borderRadius: HALO_SIZE / 2,
+    borderWidth: (HALO_SIZE - HOLE_SIZE) / 2,
+    opacity: 0.1,
+  },
 });

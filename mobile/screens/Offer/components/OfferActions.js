@@ -37,8 +37,8 @@ export function OfferActions({ isAccepting, error, onAccept, onDecline }) {
 }
 
 const styles = StyleSheet.create({
-  actions: { gap: SPACING.sm, paddingTop: SPACING.xs },
+  actions: { gap: SPACING.sm },
   buttons: { flexDirection: "row", gap: SPACING.md },
-  declineButton: { flexGrow: 1, paddingHorizontal: SPACING.sm },
-  acceptButton: { flexGrow: 4, flexShrink: 1, paddingHorizontal: SPACING.sm },
+  declineButton: { minWidth: "34%", paddingHorizontal: SPACING.sm },
+  acceptButton: { flex: 1, paddingHorizontal: SPACING.sm },
 });

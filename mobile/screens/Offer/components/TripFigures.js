@@ -17,7 +17,7 @@ export function TripFigures({ offer }) {
     <View style={styles.row}>
       {figures.map(({ value, label }, index) => (
         <View key={label} accessible style={[styles.figure, index > 0 && styles.divided]}>
-          <AppText variant="heading" align="center">
+          <AppText variant="heading" align="center" numberOfLines={1} adjustsFontSizeToFit>
             {value}
           </AppText>
           <AppText variant="caption" color={COLORS.textMuted} align="center">
@@ -36,6 +36,6 @@ const styles = StyleSheet.create({
     borderRadius: RADII.option,
     backgroundColor: COLORS.background,
   },
-  figure: { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACING.xxs },
+  figure: { flex: 1, paddingHorizontal: SPACING.xxs },
   divided: { borderLeftWidth: 1, borderLeftColor: COLORS.border },
 });

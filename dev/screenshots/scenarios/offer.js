@@ -1,0 +1,46 @@
+import { SECOND_MS } from "@kolikry/domain";
+import { goOnline, openHome, receiveOffer } from "../shiftSteps.js";
+
+const ACCEPT_URL = "**/offers/*/accept";
+
+async function openOffer(context) {
+  await openHome(context);
+  await goOnline(context);
+  await receiveOffer(context);
+}
+
+export default {
+  async "offer-countdown"(context) {
+    const { app, t } = context;
+    await openOffer(context);
+    await app.saveScreenshot("offer");
+    await app.advanceClocks(19 * SECOND_MS);
+    // The ring takes one second to catch up with the clock.
+    await context.page.waitForTimeout(SECOND_MS);
+    await app.saveScreenshot("offer-last-seconds");
+    await app.advanceClocks(11 * SECOND_MS);
+    await app.waitForText(t("offer.expired.title"));
+    await app.saveScreenshot("offer-expired");
+  },
+
+  async "offer-accepting"(context) {
+    const { app, t } = context;
+    await app.refuseRequests(ACCEPT_URL, "internal_error");
+    await openOffer(context);
+    await app.press(t("offer.accept"));
+    await app.waitForText(t("errors.internal_error"));
+    await app.saveScreenshot("offer-error");
+    await app.holdRequests(ACCEPT_URL);
+    await app.press(t("offer.accept"));
+    await app.saveScreenshot("offer-accepting");
+  },
+
+  async "offer-taken"(context) {
+    const { app, t } = context;
+    await app.refuseRequests(ACCEPT_URL, "offer_taken");
+    await openOffer(context);
+    await app.press(t("offer.accept"));
+    await app.waitForText(t("offer.taken.title"));
+    await app.saveScreenshot("offer-taken");
+  },
+};
