@@ -6,6 +6,8 @@ import { expireOffers } from "./offers/service.js";
 import { startJobRunner, unlockStaleJobs } from "./platform/jobs.js";
 import { startLoop } from "./platform/loop.js";
 import { expirePresences } from "./presence/service.js";
+import { sendPasswordMail } from "./reviewers/passwordLinks.js";
+import { deleteExpiredReviewerCredentials } from "./reviewers/service.js";
 import { sendVerdictSms } from "./sms/service.js";
 import { reconcileWallets } from "./wallet/reconciliation.js";
 
@@ -20,14 +22,17 @@ export const PERIODIC_TASKS = [
 
 export const JOB_HANDLERS = {
   send_verdict_sms: sendVerdictSms,
+  send_password_mail: sendPasswordMail,
   reconcile_wallets: reconcileWallets,
   delete_expired_courier_credentials: deleteExpiredCourierCredentials,
+  delete_expired_reviewer_credentials: deleteExpiredReviewerCredentials,
 };
 
 // In UTC. `fill` makes up for a run that fell in an outage.
 const CRONTAB = `
 0 3 * * * reconcile_wallets ?fill=1d
 15 * * * * delete_expired_courier_credentials
+20 * * * * delete_expired_reviewer_credentials
 `;
 
 /** Starts the periodic tasks and the job runner. Returns a function that drains and stops them. */

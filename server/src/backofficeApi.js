@@ -3,6 +3,7 @@ import cookie from "@fastify/cookie";
 import helmet from "@fastify/helmet";
 import staticFiles from "@fastify/static";
 import { registerAuditRoute } from "./audit/routes.js";
+import { createObjectSchema } from "./platform/schemas.js";
 import { refuseCrossOriginWrites, requireReviewerSession } from "./reviewers/access.js";
 import { BACKOFFICE_PATH } from "./reviewers/backofficeUrl.js";
 import {
@@ -25,15 +26,23 @@ const HELMET_OPTIONS = {
   },
 };
 
-function serveWebApp(scope) {
-  scope.register(staticFiles, { root: BUILD_DIRECTORY, serve: false, suppressWarning: true });
+const ASSET_SCHEMA = {
+  params: createObjectSchema({ fileName: { type: "string", pattern: "^\\w[\\w.-]*$" } }),
+};
+// Asset names hold a content hash.
+const ASSET_CACHE_OPTIONS = { immutable: true, maxAge: "1y" };
 
-  // Asset names hold a content hash.
-  scope.get(`${BACKOFFICE_PATH}/assets/:fileName`, (request, reply) =>
-    reply.sendFile(`assets/${request.params.fileName}`, { immutable: true, maxAge: "1y" }),
+function serveWebApp(scope) {
+  // Registered without a root, which it would expect to exist before the first build.
+  scope.register(staticFiles, { serve: false });
+
+  scope.get(`${BACKOFFICE_PATH}/assets/:fileName`, { schema: ASSET_SCHEMA }, (request, reply) =>
+    reply.sendFile(`assets/${request.params.fileName}`, BUILD_DIRECTORY, ASSET_CACHE_OPTIONS),
   );
   // The browser's router resolves every other path.
-  scope.get(`${BACKOFFICE_PATH}/*`, (request, reply) => reply.sendFile("index.html"));
+  scope.get(`${BACKOFFICE_PATH}/*`, (request, reply) =>
+    reply.sendFile("index.html", BUILD_DIRECTORY),
+  );
   scope.get(BACKOFFICE_PATH, (request, reply) => reply.redirect(`${BACKOFFICE_PATH}/`));
 }
 
