@@ -4,6 +4,7 @@ import helmet from "@fastify/helmet";
 import staticFiles from "@fastify/static";
 import { registerAuditRoute } from "./audit/routes.js";
 import { createObjectSchema } from "./platform/schemas.js";
+import { registerOperationsApi } from "./operationsApi.js";
 import { refuseCrossOriginWrites, requireReviewerSession } from "./reviewers/access.js";
 import { BACKOFFICE_PATH } from "./reviewers/backofficeUrl.js";
 import {
@@ -51,6 +52,7 @@ function registerReviewerApi(scope, dependencies) {
   registerReviewerSessionRoutes(scope, dependencies);
   registerTeamRoutes(scope, dependencies);
   registerAuditRoute(scope, dependencies);
+  registerOperationsApi(scope, dependencies);
 }
 
 async function registerAdminApi(api, dependencies) {
