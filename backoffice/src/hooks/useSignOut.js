@@ -1,0 +1,14 @@
+import { api } from "../api/client.js";
+import { useApiMutation } from "./useApiMutation.js";
+
+/** Loads the sign-in page anew, which drops every cached name and document from memory. */
+export function restartApp() {
+  window.location.assign(import.meta.env.BASE_URL);
+}
+
+export function useSignOut() {
+  return useApiMutation(() => api.delete("/admin/session"), {
+    onSuccess: restartApp,
+    shouldRefetch: false,
+  });
+}
