@@ -1,0 +1,10 @@
+import { createHash } from "node:crypto";
+
+/** Returns a replacement for `Math.random` whose sequence depends only on `seed`. */
+export function createRandom(seed) {
+  let callCount = 0;
+  return function getRandom() {
+    callCount += 1;
+    return createHash("sha256").update(`${seed}:${callCount}`).digest().readUInt32BE() / 2 ** 32;
+  };
+}
