@@ -1,8 +1,3 @@
-import { MINUTE_MS } from "@kolikry/domain";
-
-// Enough for 400 KB at 16 kbit/s.
-const UPLOAD_TIMEOUT_MS = 4 * MINUTE_MS;
-
 /** Creates one function per route of docs/courier-api.md. */
 export function createApi({ sendRequest, sendAnonymousRequest }) {
   const get = (url, params) => sendRequest("GET", url, { params });
@@ -15,7 +10,8 @@ export function createApi({ sendRequest, sendAnonymousRequest }) {
     form.append("file", filePart);
     return post("/documents", form, {
       headers: { "Content-Type": "multipart/form-data" },
-      timeout: UPLOAD_TIMEOUT_MS,
+      // A slow upload may take minutes; the caller aborts one that has stalled.
+      timeout: 0,
       signal,
       onUploadProgress: ({ progress = 0 }) => onProgress(progress),
     });

@@ -1,3 +1,4 @@
+import { isApplicationEditable } from "@kolikry/domain";
 import { createPersistedStore } from "./persistedStore.js";
 
 /** Keeps the application form as typed, which may not be valid yet, until it is submitted. */
@@ -8,19 +9,17 @@ export function createApplication({ device, courier }) {
     store.setState({ draft });
   }
 
+  const getDraft = () => store.getState().draft;
   const clearDraft = () => saveDraft(null);
 
   async function submit(fields) {
-    try {
-      await courier.updateFields(fields);
-    } catch (error) {
-      // An earlier submission whose response was lost locks the fields; submitting again is safe.
-      if (error.code !== "application_locked") throw error;
-    }
-    const submittedCourier = await courier.submitApplication();
-    clearDraft();
-    return submittedCourier;
+    await courier.updateFields(fields);
+    return courier.submitApplication();
   }
 
-  return { store, getDraft: () => store.getState().draft, saveDraft, clearDraft, submit };
+  courier.subscribe((current) => {
+    if (current && !isApplicationEditable(current.status) && getDraft()) clearDraft();
+  });
+
+  return { store, getDraft, saveDraft, clearDraft, submit };
 }

@@ -36,21 +36,16 @@ export function createServices({ config, device }) {
   const language = createLanguage({ device, courier });
   const { i18n } = language;
 
-  function handleDeliveryEnded({ state }) {
+  function onDeliveryEnded() {
     records.invalidate();
-    if (state === "delivered") wallet.refresh();
-    // A problem after pickup sets the courier offline.
-    else courier.refresh();
+    wallet.refresh();
+    // A step can also set the courier offline, or back online.
+    courier.refresh();
   }
 
   const position = createPosition({ device });
   const tracking = createTracking({ device, i18n, position });
-  const deliveries = createDeliveries({
-    device,
-    api,
-    position,
-    onDeliveryEnded: handleDeliveryEnded,
-  });
+  const deliveries = createDeliveries({ device, api, position, onDeliveryEnded });
   const offers = createOffers({ device, api, deliveries });
   const alerts = createAlerts({ device, i18n, courier, offers, deliveries });
 

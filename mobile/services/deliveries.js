@@ -31,7 +31,7 @@ export function createDeliveries({ device, api, position, onDeliveryEnded }) {
     store.setState((state) => applyServerDelivery(state, delivery));
     if (isActive) return;
     endedDeliveryIds.add(delivery.id);
-    onDeliveryEnded(delivery);
+    onDeliveryEnded();
   }
 
   async function fetchActiveDelivery() {

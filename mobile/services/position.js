@@ -15,6 +15,7 @@ export function createPosition({ device: { location } }) {
   let stopWatching = null;
 
   const getPosition = () => store.getState().position;
+  const hasAccess = async () => (await location.checkAccess()) === null;
 
   function getRecentPosition() {
     return Date.now() - updatedAtMs <= POSITION_TIMEOUT_MS ? getPosition() : null;
@@ -29,7 +30,7 @@ export function createPosition({ device: { location } }) {
   /** Starts or stops the watch to match the followers and the permission. Never prompts. */
   function updateWatch() {
     return execute(async () => {
-      const shouldWatch = followerCount > 0 && (await location.checkAccess()) === null;
+      const shouldWatch = followerCount > 0 && (await hasAccess());
       if (shouldWatch) {
         stopWatching ??= await location.watchPosition(setPosition);
       } else {
@@ -70,5 +71,14 @@ export function createPosition({ device: { location } }) {
     return position;
   }
 
-  return { store, getPosition, getRecentPosition, setPosition, updateWatch, follow, locate };
+  return {
+    store,
+    hasAccess,
+    getPosition,
+    getRecentPosition,
+    setPosition,
+    updateWatch,
+    follow,
+    locate,
+  };
 }

@@ -69,10 +69,12 @@ export function createShift(dependencies) {
   }
 
   /** Picks up what the courier may have changed in the system settings. */
-  function checkPermissions() {
+  async function checkPermissions() {
     position.updateWatch();
     tracking.checkSources();
     if (courier.getData()?.isOnline) alerts.checkPermission();
+    const hadLocationProblem = store.getState().problem?.startsWith("location_");
+    if (hadLocationProblem && (await position.hasAccess())) dismissProblem();
   }
 
   session.store.subscribe(updateTracking);

@@ -56,7 +56,7 @@ export function createSync(services) {
 
   function stop() {
     socket.close();
-    [courier, wallet, offers, deliveries, language].forEach((service) => service.stop());
+    [courier, wallet, offers, deliveries, uploads, language].forEach((service) => service.stop());
   }
 
   function checkDeadlines() {

@@ -1,7 +1,12 @@
+import { MINUTE_MS } from "@kolikry/domain";
 import { createStore } from "zustand/vanilla";
 import { AppError, isTransientError } from "./errors.js";
 import { createPersistedStore } from "./persistedStore.js";
 import { compressPhoto } from "./photoCompression.js";
+import { createTimer } from "./timer.js";
+
+// Progress counts the bytes handed to the system, whose buffer can take a minute to drain on 2G.
+export const UPLOAD_STALL_TIMEOUT_MS = 2 * MINUTE_MS;
 
 /** Picks, compresses and uploads the document photos. Each document kind has its own slot. */
 export function createUploads({ device: { photos, storage }, api, courier }) {
@@ -9,7 +14,7 @@ export function createUploads({ device: { photos, storage }, api, courier }) {
   const fileStore = createPersistedStore(storage, "uploads", { files: {}, pickingKind: null });
   // Maps a kind to {progress, error}.
   const transferStore = createStore(() => ({}));
-  const abortControllers = new Map();
+  const transfers = new Map();
 
   const getFiles = () => fileStore.getState().files;
 
@@ -20,30 +25,44 @@ export function createUploads({ device: { photos, storage }, api, courier }) {
     fileStore.setState({ files: file ? { ...otherFiles, [kind]: file } : otherFiles });
   }
 
-  async function uploadFile(kind, uri) {
+  /** Aborts the slot's current transfer and starts tracking a new one. */
+  function startTransfer(kind) {
     const controller = new AbortController();
-    const { signal } = controller;
-    abortControllers.get(kind)?.abort();
-    abortControllers.set(kind, controller);
+    const stallTimer = createTimer();
 
-    function setTransfer(progress, error = null) {
-      if (!signal.aborted) transferStore.setState({ [kind]: { progress, error } });
+    function end(error = null) {
+      if (controller.signal.aborted) return;
+      stallTimer.stop();
+      controller.abort();
+      transferStore.setState({ [kind]: { progress: 0, error } });
     }
 
-    setTransfer(0);
+    function handleStall() {
+      end(new AppError("timeout", `No upload progress for ${UPLOAD_STALL_TIMEOUT_MS} ms.`));
+    }
+
+    function onProgress(progress) {
+      if (controller.signal.aborted) return;
+      stallTimer.start(UPLOAD_STALL_TIMEOUT_MS, handleStall);
+      transferStore.setState({ [kind]: { progress, error: null } });
+    }
+
+    transfers.get(kind)?.end();
+    transfers.set(kind, { signal: controller.signal, onProgress, end });
+    onProgress(0);
+    return transfers.get(kind);
+  }
+
+  async function uploadFile(kind, uri) {
+    const { signal, onProgress, end } = startTransfer(kind);
     setFile(kind, { uri, isUploaded: false });
     try {
       const filePart = await photos.createFormPart(uri);
-      const document = await api.uploadDocument({
-        kind,
-        filePart,
-        signal,
-        onProgress: setTransfer,
-      });
-      courier.setDocument(document);
+      courier.setDocument(await api.uploadDocument({ kind, filePart, signal, onProgress }));
       setFile(kind, { uri, isUploaded: true });
+      end();
     } catch (error) {
-      setTransfer(0, error);
+      end(error);
     }
   }
 
@@ -98,12 +117,15 @@ export function createUploads({ device: { photos, storage }, api, courier }) {
     }
   }
 
+  function stop() {
+    transfers.forEach((transfer) => transfer.end());
+  }
+
   function clear() {
-    abortControllers.forEach((controller) => controller.abort());
     Object.keys(getFiles()).forEach((kind) => setFile(kind, null));
     fileStore.setState({ pickingKind: null });
     transferStore.setState({}, true);
   }
 
-  return { fileStore, transferStore, pickPhoto, resume, retry, retryInterrupted, clear };
+  return { fileStore, transferStore, pickPhoto, resume, retry, retryInterrupted, stop, clear };
 }

@@ -50,6 +50,18 @@ test.each(["location_denied", "location_approximate", "location_disabled"])(
   },
 );
 
+test("a location problem clears when the courier returns from fixing it", async () => {
+  const { device, services } = await startServices();
+  device.location.problem = "location_denied";
+  await services.shift.goOnline();
+
+  device.location.problem = null;
+  device.appState.setActive(true);
+  await flushPromises();
+
+  expect(getProblem(services)).toBeNull();
+});
+
 test("a recent last known position replaces a first fix that never arrives", async () => {
   const context = await startServices();
   context.device.location.lastKnownPosition = { lat: 9.6, lon: -13.6 };

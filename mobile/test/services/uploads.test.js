@@ -1,4 +1,5 @@
 import { MAX_BACKOFF_MS } from "../../services/retry.js";
+import { UPLOAD_STALL_TIMEOUT_MS } from "../../services/uploads.js";
 import { buildDraftCourier } from "../support/fixtures.js";
 import { flushPromises, startServices } from "../support/startServices.js";
 
@@ -50,6 +51,32 @@ test("a denied camera permission is reported", async () => {
   await expect(pickPhoto("id_card")).rejects.toMatchObject({ code: "camera_denied" });
 });
 
+test("a slow upload continues for as long as it makes progress", async () => {
+  const { server, services, pickPhoto } = await startApplication();
+  server.hold("POST /documents");
+  await pickPhoto("id_card");
+
+  for (const progress of [0.25, 0.5, 0.75]) {
+    await jest.advanceTimersByTimeAsync(UPLOAD_STALL_TIMEOUT_MS - 1);
+    server.getRequests("POST /documents")[0].reportProgress(progress);
+  }
+
+  expect(services.uploads.transferStore.getState().id_card).toEqual({
+    progress: 0.75,
+    error: null,
+  });
+});
+
+test("an upload without progress times out", async () => {
+  const { server, services, pickPhoto } = await startApplication();
+  server.hold("POST /documents");
+  await pickPhoto("id_card");
+
+  await jest.advanceTimersByTimeAsync(UPLOAD_STALL_TIMEOUT_MS);
+
+  expect(services.uploads.transferStore.getState().id_card.error.code).toBe("timeout");
+});
+
 test("a retry uploads only its own slot", async () => {
   const { server, services, pickPhoto } = await startApplication();
   server.fail("POST /documents");
@@ -99,6 +126,17 @@ test("the form is restored as typed after the app was killed", async () => {
   await flushPromises();
 
   expect((await relaunch()).application.getDraft()).toEqual(draft);
+});
+
+test("the stored form is erased by a submission whose response is lost", async () => {
+  const { server, services } = await startApplication();
+  services.application.saveDraft({ values: { fullName: "Mamadou" }, stepIndex: 2 });
+  server.loseResponses("POST /courier/submit");
+
+  await expect(services.application.submit({})).rejects.toMatchObject({ code: "timeout" });
+  await flushPromises();
+
+  expect(services.application.getDraft()).toBeNull();
 });
 
 test("signing out deletes the photos from the phone", async () => {
