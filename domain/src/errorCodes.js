@@ -47,6 +47,7 @@ export const BACKOFFICE_ERROR_STATUSES = {
   email_taken: 409,
   last_administrator: 409,
   invalid_webhook_url: 422,
+  unknown_webhook_host: 422,
   invalid_status: 409,
   phone_taken: 409,
   already_claimed: 409,

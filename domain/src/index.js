@@ -7,6 +7,7 @@ export * from "./earning.js";
 export * from "./errorCodes.js";
 export * from "./geo.js";
 export * from "./limits.js";
+export * from "./merchant.js";
 export * from "./mobileMoney.js";
 export * from "./money.js";
 export * from "./operations.js";

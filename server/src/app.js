@@ -11,7 +11,7 @@ import { registerDocumentRoutes } from "./documents/routes.js";
 import { registerEventRoute } from "./events/routes.js";
 import { serveMetrics } from "./health/metrics.js";
 import { registerHealthRoute } from "./health/routes.js";
-import { registerIntakeRoutes } from "./intake/routes.js";
+import { registerMerchantApi } from "./intake/routes.js";
 import { registerOfferRoutes } from "./offers/routes.js";
 import { createHttpServer } from "./platform/httpServer.js";
 import { registerOnlineRoute, registerPositionRoute } from "./presence/routes.js";
@@ -31,7 +31,8 @@ function registerCourierApi(scope, dependencies) {
 }
 
 /**
- * Builds the HTTP server on `adapters`: {config, database, routingEngine, smsGateway, mailer, clock}.
+ * Builds the HTTP server on `adapters`:
+ * {config, database, routingEngine, smsGateway, mailer, webhookClient, clock}.
  * `server.dependencies` adds `logger` and `dispatcher`, and is the first argument of every service.
  */
 export function buildServer(adapters) {
@@ -49,7 +50,7 @@ export function buildServer(adapters) {
     registerPositionRoute(api, dependencies);
     // Each scope has its own authentication hook.
     api.register(async (scope) => registerCourierApi(scope, dependencies));
-    api.register(async (scope) => registerIntakeRoutes(scope, dependencies));
+    api.register((scope) => registerMerchantApi(scope, dependencies));
     api.register((scope) => registerBackoffice(scope, dependencies));
   });
   return server;

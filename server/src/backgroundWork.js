@@ -1,4 +1,5 @@
-import { SECOND_MS } from "@kolikry/domain";
+import { MINUTE_MS, SECOND_MS } from "@kolikry/domain";
+import { reportNewAlerts, sendAlertMail } from "./alerts/service.js";
 import { deleteExpiredCourierCredentials } from "./auth/service.js";
 import { expireUnassignedDeliveries } from "./deliveries/service.js";
 import { retryOpenDeliveries } from "./dispatch/service.js";
@@ -10,6 +11,7 @@ import { sendPasswordMail } from "./reviewers/passwordLinks.js";
 import { deleteExpiredReviewerCredentials } from "./reviewers/service.js";
 import { sendVerdictSms } from "./sms/service.js";
 import { reconcileWallets } from "./wallet/reconciliation.js";
+import { sendWebhook } from "./webhooks/service.js";
 
 // Every process runs every task. Each one locks and checks again, so overlapping runs are harmless.
 export const PERIODIC_TASKS = [
@@ -18,11 +20,14 @@ export const PERIODIC_TASKS = [
   { runTask: expireOffers, intervalMs: SECOND_MS / 4 },
   { runTask: retryOpenDeliveries, intervalMs: SECOND_MS },
   { runTask: unlockStaleJobs, intervalMs: 30 * SECOND_MS },
+  { runTask: reportNewAlerts, intervalMs: MINUTE_MS },
 ];
 
 export const JOB_HANDLERS = {
   send_verdict_sms: sendVerdictSms,
   send_password_mail: sendPasswordMail,
+  send_alert_mail: sendAlertMail,
+  send_webhook: sendWebhook,
   reconcile_wallets: reconcileWallets,
   delete_expired_courier_credentials: deleteExpiredCourierCredentials,
   delete_expired_reviewer_credentials: deleteExpiredReviewerCredentials,

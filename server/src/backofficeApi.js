@@ -4,6 +4,7 @@ import helmet from "@fastify/helmet";
 import staticFiles from "@fastify/static";
 import { registerAuditRoute } from "./audit/routes.js";
 import { createObjectSchema } from "./platform/schemas.js";
+import { registerMerchantRoutes, registerWebhookRoutes } from "./merchants/routes.js";
 import { registerOperationsApi } from "./operationsApi.js";
 import { refuseCrossOriginWrites, requireReviewerSession } from "./reviewers/access.js";
 import { BACKOFFICE_PATH } from "./reviewers/backofficeUrl.js";
@@ -51,6 +52,8 @@ function registerReviewerApi(scope, dependencies) {
   requireReviewerSession(scope, dependencies);
   registerReviewerSessionRoutes(scope, dependencies);
   registerTeamRoutes(scope, dependencies);
+  registerMerchantRoutes(scope, dependencies);
+  registerWebhookRoutes(scope, dependencies);
   registerAuditRoute(scope, dependencies);
   registerOperationsApi(scope, dependencies);
 }

@@ -1,6 +1,8 @@
 import { createKannelGateway } from "./adapters/kannel.js";
 import { createSmtpMailer } from "./adapters/smtp.js";
 import { createValhallaEngine } from "./adapters/valhalla.js";
+import { PUBLIC_HTTPS_POLICY } from "./adapters/webhookAddresses.js";
+import { createWebhookClient } from "./adapters/webhookClient.js";
 import { buildServer } from "./app.js";
 import { startServer, waitForTerminationSignal } from "./lifecycle.js";
 import { systemClock } from "./platform/clock.js";
@@ -18,6 +20,7 @@ await runCommand(async () => {
     routingEngine: await createValhallaEngine(config),
     smsGateway: createKannelGateway(config),
     mailer: createSmtpMailer(config),
+    webhookClient: createWebhookClient(PUBLIC_HTTPS_POLICY),
     clock: systemClock,
   });
   const stopServer = await startServer(server);

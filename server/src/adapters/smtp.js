@@ -4,6 +4,11 @@ import nodemailer from "nodemailer";
 // nodemailer's defaults, of up to 10 minutes, would outlast the lock of the sending job.
 const SMTP_TIMEOUT_MS = 15 * SECOND_MS;
 
+/** Job errors are logged and stored, and nodemailer's messages quote the recipient's address. */
+function rethrowWithoutAddresses({ code, command, responseCode = "none" }) {
+  throw new Error(`SMTP command ${command} failed with ${code}, reply code ${responseCode}`);
+}
+
 export function createSmtpMailer({ smtpUrl, mailFrom }) {
   const transport = nodemailer.createTransport({
     url: smtpUrl,
@@ -14,7 +19,7 @@ export function createSmtpMailer({ smtpUrl, mailFrom }) {
   });
 
   async function sendMail({ to, subject, text }) {
-    await transport.sendMail({ from: mailFrom, to, subject, text });
+    await transport.sendMail({ from: mailFrom, to, subject, text }).catch(rethrowWithoutAddresses);
   }
 
   return { sendMail };

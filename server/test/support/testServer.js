@@ -8,6 +8,7 @@ import { createAdjustableClock, createFrozenClock } from "./clock.js";
 import { createMailInbox, createSmsInbox } from "./inboxes.js";
 import { createLocalConfig } from "./localConfig.js";
 import { createTemporaryDatabase, dropDatabase } from "./localDatabase.js";
+import { createLoopbackWebhookClient } from "./webhookClient.js";
 
 /**
  * Starts the real server on a loopback port, with SMS and mail inboxes and a temporary database.
@@ -25,6 +26,7 @@ export async function startTestServer({ isRealTime = false, environment = {}, ad
     routingEngine: await createValhallaEngine(config),
     smsGateway: createSmsInbox(),
     mailer: createMailInbox(),
+    webhookClient: createLoopbackWebhookClient(),
     clock: isRealTime ? createAdjustableClock() : createFrozenClock(),
     ...adapters,
   });

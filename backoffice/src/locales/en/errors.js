@@ -15,6 +15,7 @@ export default {
     "The team needs at least one active administrator. Appoint another one first.",
   invalid_webhook_url:
     "Enter a public address that starts with https://, without a user name or password.",
+  unknown_webhook_host: "This domain name was not found. Check its spelling.",
   invalid_status: "The status changed in the meantime. Check the updated page before you continue.",
   phone_taken: "Another courier already uses this number.",
   already_claimed: "A colleague has already claimed this withdrawal. Do not pay it.",

@@ -16,6 +16,7 @@ export default {
   last_administrator: "L’équipe doit garder un administrateur actif. Nommez-en d’abord un autre.",
   invalid_webhook_url:
     "Saisissez une adresse publique en https://, sans identifiant ni mot de passe.",
+  unknown_webhook_host: "Ce nom de domaine est introuvable. Vérifiez son orthographe.",
   invalid_status: "L’état a changé entre-temps. Vérifiez la page mise à jour avant de continuer.",
   phone_taken: "Un autre livreur utilise déjà ce numéro.",
   already_claimed: "Un collègue a déjà pris ce retrait en charge. Ne le payez pas.",
