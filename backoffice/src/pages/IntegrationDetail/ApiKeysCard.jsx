@@ -1,0 +1,140 @@
+import { formatApiKeyPrefix } from "@kolikry/domain";
+import { Button, Text, VisuallyHidden } from "@mantine/core";
+import { mdiKeyOutline } from "@mdi/js";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { api } from "../../api/client.js";
+import { ConfirmDialog } from "../../components/ConfirmDialog.jsx";
+import { PagedTable } from "../../components/PagedTable.jsx";
+import { StatusBadge } from "../../components/StatusBadge.jsx";
+import { useApiMutation } from "../../hooks/useApiMutation.js";
+import { useFormatters } from "../../hooks/useFormatters.js";
+import { usePagedList } from "../../hooks/usePagedList.js";
+import { CardHeader } from "./CardHeader.jsx";
+import { SecretDialog } from "./SecretDialog.jsx";
+
+function RevocationDialog({ keysPath, keyId, onClose }) {
+  const { t } = useTranslation();
+  const revocation = useApiMutation(() => api.delete(`${keysPath}/${keyId}`), {
+    successMessage: t("integrations.keys.revoke.success"),
+    isErrorInline: true,
+    onSuccess: onClose,
+  });
+  return (
+    <ConfirmDialog
+      title={t("integrations.keys.revoke.title")}
+      confirmLabel={t("integrations.keys.revoke.label")}
+      isDanger
+      mutation={revocation}
+      onConfirm={revocation.mutate}
+      onClose={onClose}
+    >
+      <Text c="dimmed">
+        {t("integrations.keys.revoke.description", { prefix: formatApiKeyPrefix(keyId) })}
+      </Text>
+    </ConfirmDialog>
+  );
+}
+
+function useKeyColumns(onRevoke) {
+  const { t } = useTranslation();
+  const { formatDate, formatDateTime } = useFormatters();
+  return [
+    {
+      key: "key",
+      header: t("integrations.keys.key"),
+      render: ({ id }) => <Text fw={700}>{formatApiKeyPrefix(id)}…</Text>,
+    },
+    {
+      key: "createdAt",
+      header: t("integrations.keys.createdAt"),
+      render: ({ createdAt }) => formatDate(createdAt),
+    },
+    {
+      key: "lastUse",
+      header: t("integrations.columns.lastUse"),
+      render: ({ lastUsedAt }) =>
+        lastUsedAt ? formatDateTime(lastUsedAt) : t("integrations.neverUsed"),
+    },
+    {
+      key: "status",
+      header: t("integrations.columns.status"),
+      render: ({ revokedAt }) => (
+        <StatusBadge tone={revokedAt ? "neutral" : "success"}>
+          {t(revokedAt ? "integrations.keys.revoked" : "integrations.keys.active")}
+        </StatusBadge>
+      ),
+    },
+    {
+      key: "actions",
+      header: <VisuallyHidden>{t("common.actions")}</VisuallyHidden>,
+      align: "right",
+      render: ({ id, revokedAt }) =>
+        !revokedAt && (
+          <Button
+            variant="subtle"
+            color="danger"
+            size="sm"
+            aria-label={t("integrations.keys.revoke.labelFor", { prefix: formatApiKeyPrefix(id) })}
+            onClick={() => onRevoke(id)}
+          >
+            {t("integrations.keys.revoke.label")}
+          </Button>
+        ),
+    },
+  ];
+}
+
+export function ApiKeysCard({ merchantId }) {
+  const { t } = useTranslation();
+  const keysPath = `/admin/merchants/${merchantId}/api-keys`;
+  const list = usePagedList(keysPath, {}, { cursorParameter: "keyCursor" });
+  const [createdKey, setCreatedKey] = useState(null);
+  const [keyIdToRevoke, setKeyIdToRevoke] = useState(null);
+  const columns = useKeyColumns(setKeyIdToRevoke);
+  const creation = useApiMutation(() => api.post(keysPath), { onSuccess: setCreatedKey });
+  const title = t("integrations.keys.title");
+
+  const createButton = (
+    <Button size="sm" loading={creation.isPending} onClick={() => creation.mutate()}>
+      {t("integrations.keys.create")}
+    </Button>
+  );
+  return (
+    <>
+      <PagedTable
+        list={list}
+        label={title}
+        columns={columns}
+        header={
+          <CardHeader
+            title={title}
+            description={t("integrations.keys.description")}
+            action={createButton}
+          />
+        }
+        empty={{
+          isCompact: true,
+          icon: mdiKeyOutline,
+          title: t("integrations.keys.empty.title"),
+          description: t("integrations.keys.empty.description"),
+        }}
+      />
+      {createdKey && (
+        <SecretDialog
+          title={t("integrations.keys.created.title")}
+          description={t("integrations.keys.created.description")}
+          secret={createdKey.apiKey}
+          onClose={() => setCreatedKey(null)}
+        />
+      )}
+      {keyIdToRevoke && (
+        <RevocationDialog
+          keysPath={keysPath}
+          keyId={keyIdToRevoke}
+          onClose={() => setKeyIdToRevoke(null)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,50 @@
+import { Button } from "@mantine/core";
+import { mdiHistory } from "@mdi/js";
+import { useTranslation } from "react-i18next";
+import { Link, useParams } from "react-router";
+import { Icon } from "../../components/Icon.jsx";
+import { Page } from "../../components/Page.jsx";
+import { QueryState } from "../../components/QueryState.jsx";
+import { useApiQuery } from "../../hooks/useApiQuery.js";
+import { useFormatters } from "../../hooks/useFormatters.js";
+import { ApiKeysCard } from "./ApiKeysCard.jsx";
+import { FailuresCard } from "./FailuresCard.jsx";
+import { WebhookCard } from "./WebhookCard.jsx";
+
+export function IntegrationDetailPage() {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const { merchantId } = useParams();
+  const query = useApiQuery(`/admin/merchants/${encodeURIComponent(merchantId)}`);
+  const merchant = query.data;
+
+  return (
+    <Page
+      backTo="/integrations"
+      title={merchant?.name ?? t("integrations.title")}
+      subtitle={merchant && t("integrations.createdOn", { date: formatDate(merchant.createdAt) })}
+      actions={
+        merchant && (
+          <Button
+            component={Link}
+            to={`/audit-log?subjectId=${merchant.id}`}
+            variant="default"
+            leftSection={<Icon path={mdiHistory} />}
+          >
+            {t("integrations.history")}
+          </Button>
+        )
+      }
+    >
+      <QueryState query={query}>
+        {() => (
+          <>
+            <ApiKeysCard merchantId={merchant.id} />
+            <WebhookCard merchant={merchant} />
+            {merchant.webhookUrl && <FailuresCard merchantId={merchant.id} />}
+          </>
+        )}
+      </QueryState>
+    </Page>
+  );
+}
