@@ -10,7 +10,8 @@ export async function lockCodeRequests(transaction) {
 export async function lockCurrentCode(transaction, phone) {
   await transaction.executeStatement(sql`SELECT pg_advisory_xact_lock(hashtext(${phone}))`);
   return transaction.queryRow(sql`
-    SELECT * FROM sign_in_codes WHERE phone = ${phone} ORDER BY created_at DESC LIMIT 1`);
+    SELECT * FROM sign_in_codes WHERE phone = ${phone} AND code_hash IS NOT NULL
+    ORDER BY created_at DESC LIMIT 1`);
 }
 
 /** Returns the `rank`-th newest code created after `since` that matches `phone` and `ipHash`, if given. */
@@ -35,9 +36,13 @@ export function deleteCode(client, codeId) {
   return client.executeStatement(sql`DELETE FROM sign_in_codes WHERE id = ${codeId}`);
 }
 
-export function deleteCodesOfPhone(client, phone) {
-  return client.executeStatement(sql`DELETE FROM sign_in_codes WHERE phone = ${phone}`);
+/** Keeps the anonymous rows, so that deleting accounts cannot reset the limit on SMS cost. */
+export function eraseCodesOfPhone(client, phone) {
+  return client.executeStatement(sql`
+    UPDATE sign_in_codes SET phone = NULL, code_hash = NULL WHERE phone = ${phone}`);
 }
+
+export { eraseCodesOfPhone as deleteCodesOfPhone };
 
 export function deleteCodesCreatedBefore(client, cutoff) {
   return client.executeStatement(sql`DELETE FROM sign_in_codes WHERE created_at < ${cutoff}`);

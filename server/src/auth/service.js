@@ -1,4 +1,4 @@
-import { createHmac, randomInt, timingSafeEqual } from "node:crypto";
+import { randomInt, timingSafeEqual } from "node:crypto";
 import {
   CODE_LENGTH,
   CODE_RESEND_DELAY_MS,
@@ -15,6 +15,7 @@ import { lockOrInsertCourier } from "../couriers/queries.js";
 import { getCourier } from "../couriers/service.js";
 import { subtractDuration } from "../platform/clock.js";
 import { ApiError } from "../platform/errors.js";
+import { hashWithSecret } from "../platform/keyedHash.js";
 import { endShift } from "../presence/transitions.js";
 import { sendSignInSms } from "../sms/service.js";
 import { insertWalletIfMissing } from "../wallet/queries.js";
@@ -28,11 +29,6 @@ import {
 } from "./queries.js";
 import { enforceCodeRateLimits, LONGEST_RATE_LIMIT_WINDOW_MS } from "./rateLimits.js";
 import { endSession, startSession } from "./sessions.js";
-
-// Codes and IP addresses have too few values for an unkeyed hash to hide them.
-function hashWithSecret({ secretKey }, text) {
-  return createHmac("sha256", secretKey).update(text).digest();
-}
 
 function hashCode(config, phone, code) {
   return hashWithSecret(config, `${phone}:${code}`);
@@ -48,12 +44,11 @@ export async function requestCode(dependencies, { phone: input, locale = DEFAULT
   const { config, database, clock } = dependencies;
   const phone = requirePhoneNumber(input);
   const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, "0");
-  const codeHash = hashCode(config, phone, code);
   const ipHash = hashWithSecret(config, ip);
 
   const storedCode = await database.runTransaction(async (transaction) => {
     await enforceCodeRateLimits(dependencies, transaction, { phone, ipHash });
-    return insertCode(transaction, { phone, codeHash, ipHash, locale, createdAt: clock.now() });
+    return insertCode(transaction, { phone, ipHash, locale, createdAt: clock.now() });
   });
   try {
     await sendSignInSms(dependencies, { phone, locale, code });
@@ -62,6 +57,8 @@ export async function requestCode(dependencies, { phone: input, locale = DEFAULT
     await deleteCode(database, storedCode.id);
     throw new ApiError("sms_unavailable", "The SMS gateway refused the message", { cause: error });
   }
+  // Stored last, so that an unsent code gives no free attempts while the gateway is down.
+  await updateCode(database, storedCode.id, { codeHash: hashCode(config, phone, code) });
   return { resendAfterSeconds: CODE_RESEND_DELAY_MS / SECOND_MS };
 }
 

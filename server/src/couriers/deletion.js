@@ -1,5 +1,5 @@
 import { APPLICATION_FIELDS, getDeletionRefusal } from "@kolikry/domain";
-import { deleteCodesOfPhone } from "../auth/queries.js";
+import { eraseCodesOfPhone } from "../auth/queries.js";
 import { endSession } from "../auth/sessions.js";
 import { deleteDocuments } from "../documents/queries.js";
 import { ApiError } from "../platform/errors.js";
@@ -40,7 +40,7 @@ export function deleteAccount(dependencies, courierId) {
     await assertAccountIsDeletable(transaction, courier);
     await endShift(dependencies, transaction, courier);
     await endSession(transaction, courierId);
-    await deleteCodesOfPhone(transaction, courier.phone);
+    await eraseCodesOfPhone(transaction, courier.phone);
     await deleteDocuments(transaction, courierId);
     await eraseWithdrawalDetails(transaction, courierId);
     await cancelVerdictSms(transaction, courierId);
