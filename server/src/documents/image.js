@@ -1,9 +1,27 @@
 import { MAX_DOCUMENT_PIXELS, MAX_DOCUMENT_SIDE_PIXELS } from "@kolikry/domain";
+import pLimit from "p-limit";
 import sharp from "sharp";
 import { ApiError } from "../platform/errors.js";
 
 const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);
 const JPEG_QUALITY = 85;
+// A progressive JPEG of MAX_DOCUMENT_PIXELS takes hundreds of megabytes and one of Node's four
+// pool threads, which routing also needs.
+const MAX_CONCURRENT_CONVERSIONS = 1;
+
+const limitConcurrency = pLimit(MAX_CONCURRENT_CONVERSIONS);
+
+function convertJpeg(file) {
+  // The default, "warning", also refuses the harmless irregularities that some cameras write.
+  return sharp(file, { failOn: "error", limitInputPixels: MAX_DOCUMENT_PIXELS })
+    .autoOrient()
+    .resize(MAX_DOCUMENT_SIDE_PIXELS, MAX_DOCUMENT_SIDE_PIXELS, {
+      fit: "inside",
+      withoutEnlargement: true,
+    })
+    .jpeg({ quality: JPEG_QUALITY })
+    .toBuffer();
+}
 
 /** Decodes the uploaded `file` and returns it as an upright JPEG without metadata such as GPS tags. */
 export async function reencodeJpeg(file) {
@@ -12,14 +30,7 @@ export async function reencodeJpeg(file) {
     throw new ApiError("invalid_image", "file must be a JPEG image");
   }
   try {
-    return await sharp(file, { limitInputPixels: MAX_DOCUMENT_PIXELS })
-      .autoOrient()
-      .resize(MAX_DOCUMENT_SIDE_PIXELS, MAX_DOCUMENT_SIDE_PIXELS, {
-        fit: "inside",
-        withoutEnlargement: true,
-      })
-      .jpeg({ quality: JPEG_QUALITY })
-      .toBuffer();
+    return await limitConcurrency(() => convertJpeg(file));
   } catch (error) {
     const message = `file must be a complete JPEG of at most ${MAX_DOCUMENT_PIXELS} pixels`;
     throw new ApiError("invalid_image", message, { cause: error });

@@ -1,19 +1,50 @@
+import { isIP } from "node:net";
 import path from "node:path";
 
 const MIN_SECRET_LENGTH = 32;
+const MAX_PORT = 65_535;
+const LOG_LEVELS = ["trace", "debug", "info", "warn", "error", "fatal", "silent"];
 const REPOSITORY_DIRECTORY = path.join(import.meta.dirname, "../../..");
 
-function parseInteger(text) {
-  if (!/^\d+$/.test(text)) throw new Error(`must be a non-negative integer, got "${text}"`);
-  return Number(text);
+function parsePort(text) {
+  if (/^\d+$/.test(text) && Number(text) <= MAX_PORT) return Number(text);
+  throw new Error(`must be an integer from 0 to ${MAX_PORT}, got "${text}"`);
+}
+
+function parseCount(text) {
+  if (/^[1-9]\d{0,8}$/.test(text)) return Number(text);
+  throw new Error(`must be a positive integer of at most 9 digits, got "${text}"`);
+}
+
+function parseLogLevel(text) {
+  if (LOG_LEVELS.includes(text)) return text;
+  throw new Error(`must be one of ${LOG_LEVELS.join(", ")}, got "${text}"`);
+}
+
+// Fastify would read a hop count such as "1" as the address 0.0.0.1, and trust no proxy.
+function parseAddressRanges(text) {
+  const ranges = text.split(",").map((range) => range.trim());
+  if (ranges.every((range) => isIP(range.replace(/\/\d+$/, "")))) return ranges;
+  throw new Error(`must be a comma-separated list of IP addresses or CIDR ranges, got "${text}"`);
 }
 
 // The message omits the value, since a URL can hold a password.
-function createUrlParser(...protocols) {
-  return function parseUrl(text) {
-    if (URL.canParse(text) && protocols.includes(new URL(text).protocol)) return text;
-    throw new Error(`must be a URL with the protocol ${protocols.join(" or ")}`);
-  };
+function assertUrlProtocol(text, protocols) {
+  if (URL.canParse(text) && protocols.includes(new URL(text).protocol)) return;
+  throw new Error(`must be a URL with the protocol ${protocols.join(" or ")}`);
+}
+
+function parseSmtpUrl(text) {
+  assertUrlProtocol(text, ["smtps:", "smtp:"]);
+  return text;
+}
+
+// fetch refuses a URL with credentials, with an error that would put its whole query in the log.
+function parseHttpUrl(text) {
+  assertUrlProtocol(text, ["https:", "http:"]);
+  const { username, password } = new URL(text);
+  if (username || password) throw new Error("must be a URL without a username or password");
+  return text;
 }
 
 function parseSecret(text) {
@@ -24,25 +55,25 @@ function parseSecret(text) {
 // A setting without `defaultValue` is required.
 const SETTINGS = {
   databaseUrl: { variable: "DATABASE_URL" },
-  databasePoolSize: { variable: "DATABASE_POOL_SIZE", parse: parseInteger, defaultValue: 10 },
+  databasePoolSize: { variable: "DATABASE_POOL_SIZE", parse: parseCount, defaultValue: 10 },
   host: { variable: "HOST", defaultValue: "127.0.0.1" },
-  port: { variable: "PORT", parse: parseInteger, defaultValue: 3000 },
-  metricsPort: { variable: "METRICS_PORT", parse: parseInteger, defaultValue: null },
-  publicUrl: { variable: "PUBLIC_URL", parse: createUrlParser("https:", "http:") },
-  trustedProxies: { variable: "TRUSTED_PROXIES", defaultValue: false },
+  port: { variable: "PORT", parse: parsePort, defaultValue: 3000 },
+  metricsPort: { variable: "METRICS_PORT", parse: parsePort, defaultValue: null },
+  publicUrl: { variable: "PUBLIC_URL", parse: parseHttpUrl },
+  trustedProxies: { variable: "TRUSTED_PROXIES", parse: parseAddressRanges, defaultValue: false },
   secretKey: { variable: "SECRET_KEY", parse: parseSecret },
-  logLevel: { variable: "LOG_LEVEL", defaultValue: "info" },
+  logLevel: { variable: "LOG_LEVEL", parse: parseLogLevel, defaultValue: "info" },
   roadNetworkFile: { variable: "ROAD_NETWORK_FILE" },
   tileCacheDirectory: {
     variable: "TILE_CACHE_DIRECTORY",
     defaultValue: path.join(REPOSITORY_DIRECTORY, ".cache/tiles"),
   },
-  kannelUrl: { variable: "KANNEL_URL", parse: createUrlParser("https:", "http:") },
+  kannelUrl: { variable: "KANNEL_URL", parse: parseHttpUrl },
   kannelUsername: { variable: "KANNEL_USERNAME" },
   kannelPassword: { variable: "KANNEL_PASSWORD" },
   smsSender: { variable: "SMS_SENDER", defaultValue: "Kolikry" },
-  maxCodesPerHour: { variable: "MAX_CODES_PER_HOUR", parse: parseInteger, defaultValue: 2000 },
-  smtpUrl: { variable: "SMTP_URL", parse: createUrlParser("smtps:", "smtp:") },
+  maxCodesPerHour: { variable: "MAX_CODES_PER_HOUR", parse: parseCount, defaultValue: 2000 },
+  smtpUrl: { variable: "SMTP_URL", parse: parseSmtpUrl },
   mailFrom: { variable: "MAIL_FROM" },
   alertEmail: { variable: "ALERT_EMAIL" },
 };

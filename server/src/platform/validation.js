@@ -9,9 +9,9 @@ const FIELD_CODES_BY_KEYWORD = {
   maxLength: "too_long",
 };
 
-function createAjv(coerceTypes) {
+function createAjv(options) {
   return new Ajv({
-    coerceTypes,
+    ...options,
     allErrors: true,
     useDefaults: true,
     removeAdditional: true,
@@ -20,8 +20,9 @@ function createAjv(coerceTypes) {
 }
 
 // Coercion would turn `lat: null` into 0 and `amountGnf: "10.000"` into 10, so bodies get none.
-const bodyAjv = createAjv(false);
-const stringAjv = createAjv(true);
+const bodyAjv = createAjv({ coerceTypes: false });
+// "1e999" is coerced to Infinity, for which strictNumbers would skip `minimum` and `maximum`.
+const stringAjv = createAjv({ coerceTypes: true, strictNumbers: false });
 
 export function compileValidator({ schema, httpPart }) {
   return (httpPart === "body" ? bodyAjv : stringAjv).compile(schema);
