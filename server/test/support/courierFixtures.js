@@ -50,6 +50,14 @@ export async function signInCourier(testServer, phone = generatePhoneNumber()) {
   return { id: courier.id, phone, token, api: createBearerClient(testServer.url, token) };
 }
 
+export function getProfile(courier) {
+  return expectSuccess(courier.api.get("/courier"));
+}
+
+export function getWallet(courier) {
+  return expectSuccess(courier.api.get("/wallet"));
+}
+
 export function uploadDocument(courier, kind, file = SAMPLE_JPEG) {
   const form = new FormData();
   form.append("kind", kind);

@@ -2,12 +2,21 @@ import { after, afterEach, before } from "node:test";
 import sql, { raw } from "sql-template-tag";
 import { startTestServer } from "./testServer.js";
 
-async function deleteAllRows(database) {
-  const { tableNames } = await database.queryRow(sql`
-    SELECT string_agg(quote_ident(tablename), ', ') AS table_names
-    FROM pg_tables WHERE schemaname = 'public' AND tablename <> 'migrations'`);
-  await database.executeStatement(sql`TRUNCATE ${raw(tableNames)}`);
-  await database.executeStatement(sql`
+/** Uses DELETE, because TRUNCATE rebuilds every index on disk and takes longer than most tests. */
+async function deleteAllRows(transaction) {
+  const tables = await transaction.queryRows(sql`
+    SELECT quote_ident(tablename) AS name FROM pg_tables
+    WHERE schemaname = 'public' AND tablename <> 'migrations'`);
+  // The triggers keep the ledger and the audit log append-only.
+  const alterTriggers = (action) =>
+    tables.map(({ name }) => `ALTER TABLE ${name} ${action} TRIGGER USER`).join(";");
+  // Foreign keys are checked at the end of a statement, so one statement needs no table order.
+  const deletions = tables.map(({ name }, index) => `deletion_${index} AS (DELETE FROM ${name})`);
+
+  await transaction.executeStatement(raw(alterTriggers("DISABLE")));
+  await transaction.executeStatement(raw(`WITH ${deletions.join(",")} SELECT`));
+  await transaction.executeStatement(raw(alterTriggers("ENABLE")));
+  await transaction.executeStatement(sql`
     SELECT graphile_worker.complete_jobs(array_agg(id)) FROM graphile_worker.jobs`);
 }
 
@@ -27,7 +36,7 @@ export function setUpTestServer(options) {
   afterEach(async () => {
     const { database, dispatcher, clock, smsGateway, mailer } = testServer;
     await dispatcher.waitUntilIdle();
-    await deleteAllRows(database);
+    await database.runTransaction(deleteAllRows);
     smsGateway.messages?.splice(0);
     mailer.messages?.splice(0);
     clock.advanceTime(startTime - clock.now());
@@ -35,4 +44,14 @@ export function setUpTestServer(options) {
 
   after(() => testServer.close());
   return testServer;
+}
+
+/** Starts a server on the database and clock of `testServer`, for the duration of one test. */
+export async function startSecondServer(context, { config, clock }, environment) {
+  const secondServer = await startTestServer({
+    environment: { DATABASE_URL: config.databaseUrl, ...environment },
+    adapters: { clock },
+  });
+  context.after(secondServer.close);
+  return secondServer;
 }

@@ -13,6 +13,7 @@ export async function openSocket(baseUrl) {
 
   return {
     frames,
+    sendText: (text) => socket.send(text),
     sendFrame: (frame) => socket.send(JSON.stringify(frame)),
     /** Consumes the oldest frame of `type` and resolves to its `data`. */
     async waitForEvent(type) {
