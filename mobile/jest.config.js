@@ -1,5 +1,9 @@
 // These suites load no platform code, so one project is enough for them.
-const PLATFORM_INDEPENDENT_TESTS = ["<rootDir>/test/services/", "<rootDir>/test/config/"];
+const PLATFORM_INDEPENDENT_TESTS = [
+  "<rootDir>/test/services/",
+  "<rootDir>/test/config/",
+  "<rootDir>/test/utils/",
+];
 
 function createProject(platform, testPathIgnorePatterns) {
   return {
