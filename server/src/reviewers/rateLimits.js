@@ -1,18 +1,14 @@
-import { createHmac } from "node:crypto";
 import { MINUTE_MS, SECOND_MS } from "@kolikry/domain";
 import { subtractDuration } from "../platform/clock.js";
 import { ApiError } from "../platform/errors.js";
+import { hashWithSecret } from "../platform/keyedHash.js";
 import { deleteAttempts, findNthNewestAttempt, insertAttempt, lockAttempts } from "./queries.js";
 
 export const ATTEMPT_WINDOW_MS = 15 * MINUTE_MS;
 // The lowest limit is per pair, so that one remote client cannot lock a reviewer out.
-export const MAX_ATTEMPTS_PER_EMAIL_AND_IP = 5;
-export const MAX_ATTEMPTS_PER_EMAIL = 20;
-export const MAX_ATTEMPTS_PER_IP = 50;
-
-function hashWithSecret({ secretKey }, text) {
-  return createHmac("sha256", secretKey).update(text).digest();
-}
+const MAX_ATTEMPTS_PER_EMAIL_AND_IP = 5;
+const MAX_ATTEMPTS_PER_EMAIL = 20;
+const MAX_ATTEMPTS_PER_IP = 50;
 
 function hashSource(config, { email, ip }) {
   return { emailHash: hashWithSecret(config, email), ipHash: hashWithSecret(config, ip) };

@@ -37,3 +37,8 @@ export async function getPasswordLink({ runJobs, mailer }, email) {
   await runJobs();
   return mailer.messages.find((message) => message.to === email)?.text.match(/http\S+/)[0];
 }
+
+/** Sets a password through `link`, as its page does, and resolves to the response. */
+export function followPasswordLink({ api }, link, password = "a new long password") {
+  return api.post("/admin/password", { token: new URL(link).hash.slice(1), password });
+}

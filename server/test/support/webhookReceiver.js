@@ -3,6 +3,8 @@ import { createServer } from "node:http";
 import { text } from "node:stream/consumers";
 import { Webhook } from "standardwebhooks";
 import { setWebhookUrl } from "../../src/webhooks/settings.js";
+import { expectSuccess } from "./apiClient.js";
+import { postDelivery } from "./deliveryFixtures.js";
 
 /**
  * Starts a merchant system's endpoint on loopback. It answers 401 unless the signature matches
@@ -36,4 +38,11 @@ export async function connectWebhook(testServer, merchantId, receiver) {
     receiver.url,
   );
   receiver.secret = secret;
+}
+
+/** Posts and cancels a delivery as `merchant`, then runs the webhook job that results. */
+export async function sendCancellationWebhook(testServer, merchant) {
+  const { id } = await postDelivery(testServer, { merchant });
+  await expectSuccess(merchant.api.post(`/merchant/deliveries/${id}/cancel`));
+  await testServer.runJobs();
 }
