@@ -1,6 +1,6 @@
 // Creating an export and downloading it are separate calls, so that a lost download can be repeated.
 import { randomUUID } from "node:crypto";
-import { canExportWithdrawal, formatShortId, toConakryDate } from "@kolikry/domain";
+import { canExportWithdrawal } from "@kolikry/domain";
 import { ApiError } from "../platform/errors.js";
 import { auditWithdrawalAction, lockExistingWithdrawals } from "./access.js";
 import { formatPayoutCsv } from "./csv.js";
@@ -27,7 +27,7 @@ export function createExport(dependencies, reviewerId, { withdrawalIds }) {
   });
 }
 
-/** Returns `{fileName, csv}` with the rows of the export that `reviewerId` has yet to settle. */
+/** Returns as CSV the rows of the export that `reviewerId` has yet to settle. */
 export function downloadExport(dependencies, reviewerId, exportId, { locale }) {
   return dependencies.database.runTransaction(async (transaction) => {
     const payouts = await listExportedPayouts(transaction, reviewerId, exportId);
@@ -39,7 +39,6 @@ export function downloadExport(dependencies, reviewerId, exportId, { locale }) {
       const entry = { reviewerId, action: "withdrawal_downloaded", withdrawalId };
       await auditWithdrawalAction(dependencies, transaction, entry);
     }
-    const fileName = `kolikry-${toConakryDate(payouts[0].exportedAt)}-${formatShortId(exportId)}.csv`;
-    return { fileName, csv: formatPayoutCsv(payouts, locale) };
+    return formatPayoutCsv(payouts, locale);
   });
 }

@@ -69,10 +69,10 @@ export function registerPayoutRoutes(server, dependencies) {
     "/admin/withdrawal-exports/:id/file",
     { schema: DOWNLOAD_SCHEMA },
     async ({ reviewer, params, query }, reply) => {
-      const { fileName, csv } = await downloadExport(dependencies, reviewer.id, params.id, query);
+      const csv = await downloadExport(dependencies, reviewer.id, params.id, query);
       return reply
         .type("text/csv; charset=utf-8")
-        .header("Content-Disposition", `attachment; filename="${fileName}"`)
+        .header("Content-Disposition", "attachment")
         .send(csv);
     },
   );

@@ -1,0 +1,7 @@
+.link {
+  color: inherit;
+}
+
+.link:hover {
+  box-shadow: var(--mantine-shadow-sm);
+}

@@ -1,0 +1,86 @@
+import {
+  formatGnf,
+  formatNationalNumber,
+  MOMO_OPERATOR_NAMES,
+  parsePhoneNumber,
+} from "@kolikry/domain";
+import { Text, TextInput } from "@mantine/core";
+import { useForm } from "@mantine/form";
+import { useTranslation } from "react-i18next";
+import { api } from "../../api/client.js";
+import { ConfirmDialog } from "../../components/ConfirmDialog.jsx";
+import { Notice } from "../../components/Notice.jsx";
+import { ReasonDialog } from "../../components/ReasonDialog.jsx";
+import { useCourierAction } from "./useCourierAction.js";
+
+const SUSPENSION_SUGGESTIONS = ["parcelMissing", "complaints", "documents"];
+
+export function SuspendDialog({ courier, onClose }) {
+  const { t } = useTranslation();
+  const suspendCourier = (reason) => api.post(`/admin/couriers/${courier.id}/suspend`, { reason });
+  const dialogProps = useCourierAction("suspend", suspendCourier, { courier, onClose });
+  const suggestions = SUSPENSION_SUGGESTIONS.map((name) =>
+    t(`couriers.suspend.suggestions.${name}`, { lng: courier.locale }),
+  );
+  return (
+    <ReasonDialog
+      {...dialogProps}
+      isDanger
+      label={t("couriers.suspend.reason")}
+      suggestions={suggestions}
+    >
+      <Text>{t("couriers.suspend.description")}</Text>
+    </ReasonDialog>
+  );
+}
+
+export function ReinstateDialog({ courier, onClose }) {
+  const { t } = useTranslation();
+  const reinstateCourier = () => api.post(`/admin/couriers/${courier.id}/reinstate`);
+  const dialogProps = useCourierAction("reinstate", reinstateCourier, { courier, onClose });
+  return (
+    <ConfirmDialog {...dialogProps}>
+      <Text>{t("couriers.reinstate.description")}</Text>
+    </ConfirmDialog>
+  );
+}
+
+export function ClosingWithdrawalDialog({ courier, onClose }) {
+  const { t } = useTranslation();
+  const openWithdrawal = () => api.post(`/admin/couriers/${courier.id}/closing-withdrawal`);
+  const dialogProps = useCourierAction("closing", openWithdrawal, { courier, onClose });
+  return (
+    <ConfirmDialog {...dialogProps}>
+      <Text>
+        {t("couriers.closing.description", {
+          amount: formatGnf(courier.wallet.balanceGnf),
+          operator: MOMO_OPERATOR_NAMES[courier.momoOperator],
+          number: formatNationalNumber(courier.momoNumber),
+        })}
+      </Text>
+    </ConfirmDialog>
+  );
+}
+
+export function PhoneDialog({ courier, onClose }) {
+  const { t } = useTranslation();
+  const form = useForm({
+    initialValues: { phone: "" },
+    validate: { phone: (text) => (parsePhoneNumber(text) ? null : t("errors.invalid_phone")) },
+  });
+  const changePhone = (values) => api.put(`/admin/couriers/${courier.id}/phone`, values);
+  const dialogProps = useCourierAction("phone", changePhone, { courier, onClose, form });
+  return (
+    <ConfirmDialog {...dialogProps}>
+      <Notice tone="warning">{t("couriers.phone.warning")}</Notice>
+      <TextInput
+        type="tel"
+        label={t("couriers.phone.label")}
+        description={t("couriers.phone.description")}
+        autoComplete="off"
+        data-autofocus
+        {...form.getInputProps("phone")}
+      />
+    </ConfirmDialog>
+  );
+}

@@ -1,0 +1,113 @@
+import { MOMO_OPERATOR_NAMES, MOMO_OPERATORS, WITHDRAWAL_VIEWS } from "@kolikry/domain";
+import { Group, NativeSelect, Stack } from "@mantine/core";
+import { mdiCashCheck, mdiMagnify } from "@mdi/js";
+import { keepPreviousData } from "@tanstack/react-query";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { FilterPills } from "../../components/FilterPills.jsx";
+import { PagedTable } from "../../components/PagedTable.jsx";
+import { PageHeader } from "../../components/PageHeader.jsx";
+import { SearchField } from "../../components/SearchField.jsx";
+import { useApiQuery } from "../../hooks/useApiQuery.js";
+import { usePagedList } from "../../hooks/usePagedList.js";
+import { useUrlFilters } from "../../hooks/useUrlFilters.js";
+import { BatchActions } from "./BatchActions.jsx";
+import { OpenExport } from "./OpenExport.jsx";
+import { RefusalDialog } from "./RefusalDialog.jsx";
+import { Totals } from "./Totals.jsx";
+import { useWithdrawalColumns } from "./useWithdrawalColumns.jsx";
+import { useWithdrawalSelection } from "./useWithdrawalSelection.js";
+import classes from "./Withdrawals.module.css";
+
+// A page is also the largest batch.
+const PAGE_SIZE = 50;
+
+function WithdrawalFilters({ filters, setFilters }) {
+  const { t } = useTranslation();
+  const operatorOptions = MOMO_OPERATORS.map((value) => ({
+    value,
+    label: MOMO_OPERATOR_NAMES[value],
+  }));
+  return (
+    <Group justify="space-between" gap="sm">
+      <FilterPills
+        label={t("withdrawals.operator")}
+        options={[{ value: "", label: t("common.all") }, ...operatorOptions]}
+        value={filters.operator}
+        onChange={(operator) => setFilters({ operator, search: "" })}
+      />
+      <Group gap="xs">
+        <NativeSelect
+          aria-label={t("withdrawals.view")}
+          data={WITHDRAWAL_VIEWS.map((value) => ({
+            value,
+            label: t(`withdrawals.views.${value}`),
+          }))}
+          value={filters.view}
+          disabled={filters.search !== ""}
+          onChange={({ target }) => setFilters({ view: target.value })}
+        />
+        <SearchField
+          w={220}
+          label={t("withdrawals.search")}
+          value={filters.search}
+          onChange={(search) => setFilters({ search }, { replace: true })}
+        />
+      </Group>
+    </Group>
+  );
+}
+
+export function WithdrawalsPage() {
+  const { t } = useTranslation();
+  const [filters, setFilters] = useUrlFilters({ view: "open", operator: "", search: "" });
+  const { view, operator, search } = filters;
+  const list = usePagedList("/admin/withdrawals", { ...filters, limit: PAGE_SIZE });
+  const summary = useApiQuery(
+    "/admin/withdrawals/summary",
+    { operator },
+    { placeholderData: keepPreviousData },
+  );
+  const selection = useWithdrawalSelection(list.items);
+  const columns = useWithdrawalColumns(selection);
+  const [refusals, setRefusals] = useState([]);
+  const emptyKey = `withdrawals.empty.${search ? "search" : view}`;
+
+  // Claimed rows leave the "requested" view, and the reviewer's next step needs them on screen.
+  function showClaimedRows() {
+    if (view === "requested") setFilters({ view: "mine" });
+  }
+
+  return (
+    <Stack p={24} maw={1600} mx="auto">
+      <div className={classes.header}>
+        <PageHeader
+          title={t("withdrawals.title")}
+          actions={
+            <BatchActions
+              selection={selection}
+              onClaimed={showClaimedRows}
+              onRefusals={setRefusals}
+            />
+          }
+        />
+      </div>
+      <Totals summary={summary.data} />
+      <WithdrawalFilters filters={filters} setFilters={setFilters} />
+      {summary.data?.openExports.map((openExport) => (
+        <OpenExport key={openExport.id} openExport={openExport} />
+      ))}
+      <PagedTable
+        list={list}
+        label={t("withdrawals.title")}
+        columns={columns}
+        empty={{
+          icon: search ? mdiMagnify : mdiCashCheck,
+          title: t(`${emptyKey}.title`),
+          description: t(`${emptyKey}.description`),
+        }}
+      />
+      {refusals.length > 0 && <RefusalDialog refusals={refusals} onClose={() => setRefusals([])} />}
+    </Stack>
+  );
+}
