@@ -1,12 +1,17 @@
-import { MINUTE_MS } from "@kolikry/domain";
+import { MINUTE_MS, SECOND_MS } from "@kolikry/domain";
 import { Logger, run, runOnce } from "graphile-worker";
 import sql from "sql-template-tag";
+import { startLoop } from "./loop.js";
 
 const JOB_CONCURRENCY = 4;
 // With graphile-worker's exponential backoff, 12 attempts span about 26 hours.
 const MAX_JOB_ATTEMPTS = 12;
 // Longer than the timeout of every adapter that a job calls.
 const STALE_LOCK_TIMEOUT_MS = 2 * MINUTE_MS;
+const RUNNER_RESTART_INTERVAL_MS = SECOND_MS;
+// When graphile-worker cannot store a job's outcome, it crashes the process with an unhandled
+// rejection. With batching enabled, it stops only its runner, which can be started again.
+const RUNNER_PRESET = { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } };
 
 /** Enqueues a job that runs at least once after `client` commits. `payload` holds no personal data. */
 export async function enqueueJob(client, name, payload, { jobKey = null } = {}) {
@@ -43,9 +48,32 @@ function createRunnerOptions(dependencies, handlers) {
   };
 }
 
-export function startJobRunner(dependencies, handlers, crontab) {
-  const options = createRunnerOptions(dependencies, handlers);
-  return run({ ...options, crontab, concurrency: JOB_CONCURRENCY });
+/** Runs jobs and `crontab` until `stop()`, and restarts the runner after a database failure. */
+export async function startJobRunner(dependencies, handlers, crontab) {
+  let runner = null;
+
+  async function startRunnerIfStopped() {
+    if (runner) return;
+    runner = await run({
+      ...createRunnerOptions(dependencies, handlers),
+      crontab,
+      concurrency: JOB_CONCURRENCY,
+      preset: RUNNER_PRESET,
+    });
+    runner.events.once("stop", () => (runner = null));
+  }
+
+  await startRunnerIfStopped();
+  const stopLoop = startLoop(startRunnerIfStopped, {
+    intervalMs: RUNNER_RESTART_INTERVAL_MS,
+    logger: dependencies.logger,
+  });
+  return {
+    async stop() {
+      await stopLoop();
+      await runner?.stop();
+    },
+  };
 }
 
 /** Runs the jobs that are due, then returns. */
