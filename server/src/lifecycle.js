@@ -1,4 +1,16 @@
+import { SECOND_MS } from "@kolikry/domain";
 import { startBackgroundWork } from "./backgroundWork.js";
+
+// Bounds how long a stalled upload delays a shutdown.
+const DRAIN_TIMEOUT_MS = 20 * SECOND_MS;
+
+async function drainRequests(server) {
+  // `close` ends idle connections only. A busy one would outlive its response by this timeout.
+  server.server.keepAliveTimeout = 1;
+  const timer = setTimeout(() => server.server.closeAllConnections(), DRAIN_TIMEOUT_MS);
+  await server.close();
+  clearTimeout(timer);
+}
 
 /**
  * Starts the background work of `server` and listens.
@@ -10,7 +22,7 @@ export async function startServer(server) {
   const stopBackgroundWork = await startBackgroundWork(server.dependencies);
   return async function stopServer() {
     await stopBackgroundWork();
-    await server.close();
+    await drainRequests(server);
     await database.close();
   };
 }
