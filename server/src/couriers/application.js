@@ -1,9 +1,34 @@
 import {
   getMissingDocumentKinds,
   isApplicationEditable,
+  MAX_LICENCE_NUMBER_LENGTH,
+  MAX_NAME_LENGTH,
+  MAX_PLATE_LENGTH,
+  MOMO_OPERATORS,
+  parseApplicationFields,
   validateApplication,
+  VEHICLE_TYPES,
 } from "@kolikry/domain";
-import { ApiError, formatFieldErrors } from "../platform/errors.js";
+import { ApiError, createValidationError, formatFieldErrors } from "../platform/errors.js";
+import { DATE_REQUIREMENT } from "../platform/validation.js";
+
+const FIELD_REQUIREMENTS = {
+  fullName: `must have at most ${MAX_NAME_LENGTH} characters`,
+  vehicleType: `must be one of ${VEHICLE_TYPES.join(", ")}`,
+  plate: `must have at most ${MAX_PLATE_LENGTH} characters`,
+  licenceNumber: `must have at most ${MAX_LICENCE_NUMBER_LENGTH} characters`,
+  licenceExpiry: DATE_REQUIREMENT,
+  momoOperator: `must be one of ${MOMO_OPERATORS.join(", ")}`,
+  momoNumber: "must be a 9-digit Guinean mobile number",
+};
+
+/** Returns the normalized application fields of `input`, or throws validation_failed. */
+export function requireApplicationFields(input) {
+  const { values, errors } = parseApplicationFields(input);
+  const messages = Object.keys(errors).map((field) => `${field} ${FIELD_REQUIREMENTS[field]}`);
+  if (messages.length > 0) throw createValidationError(errors, messages.join("; "));
+  return values;
+}
 
 export function assertApplicationIsEditable({ status }) {
   if (isApplicationEditable(status)) return;

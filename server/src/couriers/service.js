@@ -1,14 +1,13 @@
-import {
-  isApplicationEditable,
-  isPlateRequired,
-  MOMO_FIELDS,
-  parseApplicationFields,
-} from "@kolikry/domain";
+import { isApplicationEditable, isPlateRequired, MOMO_FIELDS } from "@kolikry/domain";
 import { listDocuments } from "../documents/queries.js";
 import { serializeDocument } from "../documents/service.js";
-import { assertNoFieldErrors, createValidationError } from "../platform/errors.js";
+import { createValidationError } from "../platform/errors.js";
 import { findSignedInCourier, lockSignedInCourier } from "./access.js";
-import { assertApplicationIsComplete, assertApplicationIsEditable } from "./application.js";
+import {
+  assertApplicationIsComplete,
+  assertApplicationIsEditable,
+  requireApplicationFields,
+} from "./application.js";
 import { updateCourier } from "./queries.js";
 
 export async function getCourier({ database }, courierId) {
@@ -28,8 +27,7 @@ function assertFieldsCanChange(courier, values) {
 }
 
 export async function saveProfile(dependencies, courierId, input) {
-  const { values, errors } = parseApplicationFields(input);
-  assertNoFieldErrors(errors);
+  const values = requireApplicationFields(input);
   await dependencies.database.runTransaction(async (transaction) => {
     const courier = await lockSignedInCourier(transaction, courierId);
     assertFieldsCanChange(courier, values);

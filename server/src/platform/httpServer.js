@@ -1,3 +1,4 @@
+import { isUtf8 } from "node:buffer";
 import { MINUTE_MS } from "@kolikry/domain";
 import Fastify, { LogController } from "fastify";
 import { ApiError, createValidationError } from "./errors.js";
@@ -36,13 +37,16 @@ function sendError(error, request, reply) {
   reply.code(statusCode).send({ code, message, ...details });
 }
 
-/** HTTP clients send a Content-Type even with no body, which Fastify refuses by default. */
-function acceptEmptyBodies(server) {
+/** Accepts JSON in UTF-8, and an empty body of any type: clients send a Content-Type regardless. */
+function registerBodyParsers(server) {
   const parseJson = server.getDefaultJsonParser("error", "error");
   server.removeAllContentTypeParsers();
-  server.addContentTypeParser("application/json", { parseAs: "string" }, (request, body, done) =>
-    body === "" ? done(null) : parseJson(request, body, done),
-  );
+  server.addContentTypeParser("application/json", { parseAs: "buffer" }, (request, body, done) => {
+    if (body.length === 0) return done(null);
+    // Decoding would silently replace the accented letters of a Latin-1 name or address.
+    if (!isUtf8(body)) return done(createValidationError({}, "body must be encoded in UTF-8"));
+    parseJson(request, body.toString(), done);
+  });
   server.addContentTypeParser("*", { parseAs: "buffer" }, async (request, body) => {
     if (body.length > 0) throw createValidationError({}, "Content-Type must be application/json");
   });
@@ -59,7 +63,11 @@ function logResponse(request, reply, done) {
 /** Returns a Fastify instance with this API's validation, error format and logging. */
 export function createHttpServer({ logLevel, trustedProxies }) {
   const server = Fastify({
-    logger: { level: logLevel, serializers: { err: serializeError, req: serializeRequest } },
+    logger: {
+      level: logLevel,
+      serializers: { err: serializeError, req: serializeRequest },
+      redact: ["path"], // The key under which @fastify/websocket logs a URL.
+    },
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: trustedProxies,
     bodyLimit: MAX_JSON_BODY_BYTES,
@@ -68,7 +76,7 @@ export function createHttpServer({ logLevel, trustedProxies }) {
     schemaErrorFormatter: formatSchemaErrors,
     frameworkErrors: sendError,
   });
-  acceptEmptyBodies(server);
+  registerBodyParsers(server);
   server.setValidatorCompiler(compileValidator);
   server.setErrorHandler(sendError);
   server.setNotFoundHandler(async (request) => {

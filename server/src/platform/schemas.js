@@ -4,7 +4,7 @@ const MAX_CURSOR_LENGTH = 100;
 const MAX_PHONE_INPUT_LENGTH = 50;
 
 // PostgreSQL can store neither NUL nor an unpaired surrogate.
-const STORABLE_TEXT_PATTERN = "^[^\\u0000\\ud800-\\udfff]*$";
+export const STORABLE_TEXT_PATTERN = "^[^\\u0000\\ud800-\\udfff]*$";
 
 export const UUID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/i;
 

@@ -1,7 +1,9 @@
 import { isValidDate } from "@kolikry/domain";
 import Ajv from "ajv";
 import { createValidationError } from "./errors.js";
-import { UUID_PATTERN } from "./schemas.js";
+import { STORABLE_TEXT_PATTERN, UUID_PATTERN } from "./schemas.js";
+
+export const DATE_REQUIREMENT = "must be a calendar date in the format YYYY-MM-DD";
 
 const FIELD_CODES_BY_KEYWORD = {
   required: "required",
@@ -28,13 +30,23 @@ export function compileValidator({ schema, httpPart }) {
   return (httpPart === "body" ? bodyAjv : stringAjv).compile(schema);
 }
 
+/** Replaces the messages of Ajv that do not say what is expected. */
+function describeRequirement({ params, message }) {
+  if (params.allowedValues) return `must be one of ${params.allowedValues.join(", ")}`;
+  if (params.format === "date") return DATE_REQUIREMENT;
+  if (params.pattern === STORABLE_TEXT_PATTERN) return "must have no NUL or unpaired surrogate";
+  return message;
+}
+
 /** Converts Ajv's `errors` for one `httpPart` of a request into validation_failed. */
 export function formatSchemaErrors(errors, httpPart) {
-  const fieldErrors = errors.filter((error) => error.keyword !== "if");
   const fields = {};
-  for (const { instancePath, keyword, params } of fieldErrors) {
+  const messages = {};
+  for (const error of errors.filter(({ keyword }) => keyword !== "if")) {
+    const { instancePath, keyword, params } = error;
     const name = instancePath.split("/")[1] ?? params.missingProperty ?? httpPart;
     fields[name] ??= FIELD_CODES_BY_KEYWORD[keyword] ?? "invalid";
+    messages[name] ??= `${httpPart}${instancePath} ${describeRequirement(error)}`;
   }
-  return createValidationError(fields, bodyAjv.errorsText(fieldErrors, { dataVar: httpPart }));
+  return createValidationError(fields, Object.values(messages).join("; "));
 }
