@@ -95,6 +95,14 @@ describe("PUT /courier", () => {
     assertFields(await getProfile(courier), { fullName: null });
   });
 
+  it("states the expected format of an ambiguous date", async () => {
+    const { api } = await createDraftCourier();
+
+    const { body } = await api.put("/courier", { licenceExpiry: "01/02/2029" });
+
+    assert.match(body.message, /^licenceExpiry .* YYYY-MM-DD$/);
+  });
+
   it("ignores the fields that only the server sets", async () => {
     const { api, phone } = await createDraftCourier();
 

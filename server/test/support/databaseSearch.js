@@ -8,9 +8,11 @@ export async function searchDatabase({ database }, texts) {
   const matches = [];
   for (const { name } of tables) {
     const rows = await database.queryRows(sql`
-      SELECT DISTINCT term FROM ${raw(name)} AS stored, unnest(${texts}::text[]) AS term
-      WHERE strpos(lower(stored::text), lower(term)) > 0
-        OR strpos(stored::text, encode(convert_to(term, 'UTF8'), 'hex')) > 0`);
+      SELECT DISTINCT term
+      FROM ${raw(name)} AS stored_row, json_each_text(to_json(stored_row)) AS cell,
+        unnest(${texts}::text[]) AS term
+      WHERE strpos(lower(cell.value), lower(term)) > 0
+        OR strpos(cell.value, encode(convert_to(term, 'UTF8'), 'hex')) > 0`);
     matches.push(...rows.map(({ term }) => `${name}: ${term}`));
   }
   return matches;
