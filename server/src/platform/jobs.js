@@ -13,11 +13,14 @@ const RUNNER_RESTART_INTERVAL_MS = SECOND_MS;
 // rejection. With batching enabled, it stops only its runner, which can be started again.
 const RUNNER_PRESET = { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } };
 
-/** Enqueues a job that runs at least once after `client` commits. `payload` holds no personal data. */
-export async function enqueueJob(client, name, payload, { jobKey = null } = {}) {
+/**
+ * Enqueues a job that runs at least once after `client` commits. `payload` holds no personal data.
+ * Jobs with a lower `priority` number run first.
+ */
+export async function enqueueJob(client, name, payload, { jobKey = null, priority = 0 } = {}) {
   await client.executeStatement(sql`
-    SELECT graphile_worker.add_job(
-      ${name}, ${JSON.stringify(payload)}, max_attempts => ${MAX_JOB_ATTEMPTS}, job_key => ${jobKey})`);
+    SELECT graphile_worker.add_job(${name}, ${JSON.stringify(payload)},
+      max_attempts => ${MAX_JOB_ATTEMPTS}, job_key => ${jobKey}, priority => ${priority})`);
 }
 
 export async function removeJob(client, jobKey) {
