@@ -17,9 +17,14 @@ const AUTH_TIMEOUT_CLOSE_CODE = 4408;
 // Bounds how long a dead peer delays a shutdown.
 const CLOSE_HANDSHAKE_TIMEOUT_MS = 2 * SECOND_MS;
 
+// Any client can cause these errors with an invalid frame, and ws has already closed its socket.
+function logSocketError(error, socket, request) {
+  request.log.debug({ err: error }, "socket error");
+}
+
 export async function registerEventRoute(server, dependencies) {
   const options = { maxPayload: MAX_FRAME_BYTES, closeTimeout: CLOSE_HANDSHAKE_TIMEOUT_MS };
-  await server.register(websocket, { options });
+  await server.register(websocket, { options, errorHandler: logSocketError });
   const subscriptions = await createSubscriptions(dependencies);
   server.addHook("onClose", subscriptions.close);
   const unauthenticatedSockets = new Set();
@@ -33,6 +38,13 @@ export async function registerEventRoute(server, dependencies) {
     unauthenticatedSockets.add(socket);
     socket.once("message", releaseSocket);
     socket.once("close", releaseSocket);
+  }
+
+  // Refusing the newest socket would let silent ones lock every courier out.
+  function evictOldestSocket() {
+    const [oldestSocket] = unauthenticatedSockets;
+    unauthenticatedSockets.delete(oldestSocket);
+    oldestSocket.close(TRY_AGAIN_CLOSE_CODE);
   }
 
   function handleFirstFrame(socket, frame) {
@@ -49,9 +61,7 @@ export async function registerEventRoute(server, dependencies) {
   }
 
   server.get("/events", { websocket: true }, (socket) => {
-    if (unauthenticatedSockets.size >= MAX_UNAUTHENTICATED_SOCKETS) {
-      return socket.close(TRY_AGAIN_CLOSE_CODE);
-    }
+    if (unauthenticatedSockets.size >= MAX_UNAUTHENTICATED_SOCKETS) evictOldestSocket();
     limitUnauthenticatedTime(socket);
     socket.once("message", (data) => handleFirstFrame(socket, parseFrame(data)));
   });
