@@ -55,11 +55,12 @@ CREATE TABLE courier_sessions (
   last_used_at timestamptz(3) NOT NULL
 );
 
--- The newest row of a number is its current code. Older rows count towards the rate limits.
+-- Every row counts towards the rate limits. A number's current code is its newest row with a
+-- code_hash, which is set once the gateway accepts the SMS. Account deletion clears it, and phone.
 CREATE TABLE sign_in_codes (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
-  phone text NOT NULL,
-  code_hash bytea NOT NULL,
+  phone text,
+  code_hash bytea,
   ip_hash bytea NOT NULL,
   locale text NOT NULL,
   attempt_count integer NOT NULL DEFAULT 0,
