@@ -14,11 +14,16 @@ export function registerOnlineRoute(server, dependencies) {
   );
 }
 
-/** Needs no authentication hook: `reportPosition` checks the token in its UPDATE. */
+async function requireBearerHeader(request) {
+  getBearerToken(request);
+}
+
+/** Needs no session hook: `reportPosition` checks the token in its UPDATE. */
 export function registerPositionRoute(server, dependencies) {
   const options = {
     schema: { body: createObjectSchema(POINT_PROPERTIES) },
     config: { isQuiet: true },
+    onRequest: requireBearerHeader,
   };
   server.post("/position", options, (request) =>
     reportPosition(dependencies, getBearerToken(request), request.body),
