@@ -32,6 +32,14 @@ describe("a session", () => {
     assert.deepEqual(await searchDatabase(testServer, [token]), []);
   });
 
+  it("gets responses that no cache may keep", async () => {
+    const { api } = await createCourier(testServer);
+
+    const { headers } = await api.get("/deliveries/active");
+
+    assert.equal(headers.get("cache-control"), "no-store");
+  });
+
   it("expires after 90 days without use", async () => {
     const courier = await createCourier(testServer);
     await testServer.advanceClock(90 * DAY_MS);

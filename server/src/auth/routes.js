@@ -33,7 +33,9 @@ export function registerSignInRoutes(server, dependencies) {
 /** Requires a courier's token on every route of `server`, and sets `request.courierId`. */
 export function requireCourierSession(server, dependencies) {
   server.decorateRequest("courierId", null);
-  server.addHook("onRequest", async (request) => {
+  server.addHook("onRequest", async (request, reply) => {
+    // A phone's HTTP cache would keep the profile and customers' numbers on disk after sign-out.
+    reply.header("Cache-Control", "no-store");
     request.courierId = await authenticateCourier(dependencies, getBearerToken(request));
   });
 }
