@@ -6,7 +6,7 @@ import {
   validateApplication,
   VERIFIED_STATUSES,
 } from "@kolikry/domain";
-import { deleteCodesOfPhone } from "../auth/queries.js";
+import { eraseCodesOfPhone } from "../auth/queries.js";
 import { requirePhoneNumber } from "../auth/service.js";
 import { endSession } from "../auth/sessions.js";
 import { updateCourier } from "../couriers/queries.js";
@@ -78,7 +78,7 @@ export async function changeCourierPhone(dependencies, reviewerId, courierId, in
     const courier = await lockCourierInStatus(transaction, courierId, COURIER_STATUSES);
     if (courier.phone === phone) return; // A retry after a lost response.
     await assignPhone(transaction, courierId, phone);
-    await deleteCodesOfPhone(transaction, courier.phone);
+    await eraseCodesOfPhone(transaction, courier.phone);
     await endSession(transaction, courierId);
     if (courier.isOnline) await forceOffline(dependencies, transaction, courier, null);
     const change = { reviewerId, action: "courier_phone_changed", courierId };

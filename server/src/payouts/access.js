@@ -1,4 +1,4 @@
-import { recordAuditEntry } from "../audit/queries.js";
+import { recordAuditEntries } from "../audit/queries.js";
 import { ApiError, createNotFoundError } from "../platform/errors.js";
 import { lockWithdrawals } from "./queries.js";
 
@@ -15,7 +15,7 @@ export function createWithdrawalError(code, { id, state, claimedBy }) {
   return new ApiError(code, `Withdrawal ${id} has state ${state} and claimedBy ${claimedBy}`);
 }
 
-export function auditWithdrawalAction({ clock }, client, { reviewerId, action, withdrawalId }) {
-  const subject = { subjectType: "withdrawal", subjectId: withdrawalId };
-  return recordAuditEntry(client, { reviewerId, action, ...subject, createdAt: clock.now() });
+export function auditWithdrawalAction({ clock }, client, { reviewerId, action, withdrawals }) {
+  const subject = { subjectType: "withdrawal", subjectIds: withdrawals.map(({ id }) => id) };
+  return recordAuditEntries(client, { reviewerId, action, ...subject, createdAt: clock.now() });
 }

@@ -7,29 +7,32 @@ import { findWallet } from "../wallet/queries.js";
 import { findOpenWithdrawal } from "../withdrawals/queries.js";
 import { openWithdrawal } from "../withdrawals/service.js";
 import { auditWithdrawalAction, createWithdrawalError, lockExistingWithdrawals } from "./access.js";
-import { findPayout, updateWithdrawal } from "./queries.js";
-import { applyClaim, applySettlement } from "./transitions.js";
+import { findPayout, updateWithdrawals } from "./queries.js";
+import { CLAIM_TRANSITION, SETTLEMENT_TRANSITION } from "./transitions.js";
 
-/** Returns the changed withdrawal, or throws the refusal of `applyTransition`. */
-function changeWithdrawal(dependencies, withdrawalId, applyTransition, values) {
+/** Returns the changed withdrawal, or throws the refusal of `transition`. */
+function changeWithdrawal(dependencies, withdrawalId, transition, values) {
   return dependencies.database.runTransaction(async (transaction) => {
     const [withdrawal] = await lockExistingWithdrawals(transaction, [withdrawalId]);
-    const refusal = await applyTransition(dependencies, transaction, withdrawal, values);
+    const refusal = transition.getRefusal(withdrawal, values.reviewerId);
     if (refusal) throw createWithdrawalError(refusal, withdrawal);
+    await transition.applyChange(dependencies, transaction, [withdrawal], values);
     return findPayout(transaction, withdrawalId);
   });
 }
 
-/** Returns `{withdrawalIds, refusals: [{id, code}]}`: one refused row does not hold back the rest. */
-function changeWithdrawals(dependencies, withdrawalIds, applyTransition, values) {
+/** Returns `{withdrawalIds, refusals: [{id, code}]}`: a refused row does not prevent the others. */
+function changeWithdrawals(dependencies, withdrawalIds, transition, values) {
   return dependencies.database.runTransaction(async (transaction) => {
-    const result = { withdrawalIds: [], refusals: [] };
+    const withdrawals = [];
+    const refusals = [];
     for (const withdrawal of await lockExistingWithdrawals(transaction, withdrawalIds)) {
-      const code = await applyTransition(dependencies, transaction, withdrawal, values);
-      if (code) result.refusals.push({ id: withdrawal.id, code });
-      else result.withdrawalIds.push(withdrawal.id);
+      const code = transition.getRefusal(withdrawal, values.reviewerId);
+      if (code) refusals.push({ id: withdrawal.id, code });
+      else withdrawals.push(withdrawal);
     }
-    return result;
+    await transition.applyChange(dependencies, transaction, withdrawals, values);
+    return { withdrawalIds: withdrawals.map(({ id }) => id), refusals };
   });
 }
 
@@ -40,21 +43,21 @@ function parseSettlement(reviewerId, { state, reference, reason }) {
 }
 
 export function claimWithdrawal(dependencies, reviewerId, withdrawalId) {
-  return changeWithdrawal(dependencies, withdrawalId, applyClaim, { reviewerId });
+  return changeWithdrawal(dependencies, withdrawalId, CLAIM_TRANSITION, { reviewerId });
 }
 
 export function claimWithdrawals(dependencies, reviewerId, { withdrawalIds }) {
-  return changeWithdrawals(dependencies, withdrawalIds, applyClaim, { reviewerId });
+  return changeWithdrawals(dependencies, withdrawalIds, CLAIM_TRANSITION, { reviewerId });
 }
 
 export function settleWithdrawal(dependencies, reviewerId, withdrawalId, input) {
   const settlement = parseSettlement(reviewerId, input);
-  return changeWithdrawal(dependencies, withdrawalId, applySettlement, settlement);
+  return changeWithdrawal(dependencies, withdrawalId, SETTLEMENT_TRANSITION, settlement);
 }
 
 export function settleWithdrawals(dependencies, reviewerId, { withdrawalIds, ...input }) {
   const settlement = parseSettlement(reviewerId, input);
-  return changeWithdrawals(dependencies, withdrawalIds, applySettlement, settlement);
+  return changeWithdrawals(dependencies, withdrawalIds, SETTLEMENT_TRANSITION, settlement);
 }
 
 /** Moves a claim from `expectedClaimantId` to `claimantId`, and out of the export that held it. */
@@ -73,8 +76,8 @@ export function reassignWithdrawal(dependencies, reviewerId, withdrawalId, input
       throw createValidationError({ claimantId: "invalid" }, message);
     }
     const values = { claimedBy: claimantId, reassignedAt: clock.now(), exportId: null };
-    await updateWithdrawal(transaction, withdrawalId, values);
-    const entry = { reviewerId, action: "withdrawal_reassigned", withdrawalId };
+    await updateWithdrawals(transaction, [withdrawal], values);
+    const entry = { reviewerId, action: "withdrawal_reassigned", withdrawals: [withdrawal] };
     await auditWithdrawalAction(dependencies, transaction, entry);
     return findPayout(transaction, withdrawalId);
   });
@@ -93,7 +96,7 @@ export function openClosingWithdrawal(dependencies, reviewerId, courierId) {
       const message = `balanceGnf ${balanceGnf} must be above 0 and below ${MIN_WITHDRAWAL_GNF}`;
       throw new ApiError("balance_not_closable", message);
     }
-    const { id: withdrawalId } = await openWithdrawal(transaction, {
+    const withdrawal = await openWithdrawal(transaction, {
       courierId,
       amountGnf: balanceGnf,
       operator: courier.momoOperator,
@@ -101,8 +104,8 @@ export function openClosingWithdrawal(dependencies, reviewerId, courierId) {
       isClosing: true,
       createdAt: clock.now(),
     });
-    const entry = { reviewerId, action: "closing_withdrawal_opened", withdrawalId };
+    const entry = { reviewerId, action: "closing_withdrawal_opened", withdrawals: [withdrawal] };
     await auditWithdrawalAction(dependencies, transaction, entry);
-    return findPayout(transaction, withdrawalId);
+    return findPayout(transaction, withdrawal.id);
   });
 }

@@ -1,6 +1,6 @@
 import sql, { empty } from "sql-template-tag";
 import { queryPage } from "../platform/pagination.js";
-import { updateRow } from "../platform/rows.js";
+import { updateRows } from "../platform/rows.js";
 import { createShortIdCondition } from "../platform/shortIds.js";
 import { IS_OPEN_WITHDRAWAL } from "../withdrawals/queries.js";
 
@@ -82,14 +82,16 @@ export async function lockWithdrawals(transaction, withdrawalIds) {
     SELECT * FROM withdrawals WHERE id = ANY(${withdrawalIds}) ORDER BY id FOR NO KEY UPDATE`);
 }
 
-export function updateWithdrawal(client, withdrawalId, values) {
-  return updateRow(client, "withdrawals", withdrawalId, values);
+export function updateWithdrawals(client, withdrawals, values) {
+  const withdrawalIds = withdrawals.map(({ id }) => id);
+  return updateRows(client, "withdrawals", withdrawalIds, values);
 }
 
 /** Returns the exports that still have withdrawals for `reviewerId` to settle, oldest first. */
 export function listOpenExports(client, reviewerId) {
   return client.queryRows(sql`
-    SELECT export_id AS id, exported_at, count(*) AS withdrawal_count, sum(amount_gnf) AS amount_gnf
+    SELECT export_id AS id, exported_at, array_agg(id) AS withdrawal_ids,
+      sum(amount_gnf) AS amount_gnf
     FROM withdrawals WHERE ${createClaimantCondition(reviewerId)} AND export_id IS NOT NULL
     GROUP BY export_id, exported_at ORDER BY exported_at, export_id`);
 }

@@ -1,41 +1,57 @@
 // A reviewer pays only what they have claimed, so these transitions are what prevents a double payment.
-// Each takes a locked `withdrawal` and returns null, or the refusal code when it changed nothing.
-import { publishEvent } from "../platform/events.js";
+// `getRefusal` returns the error code for one locked withdrawal, or null. `applyChange` takes the rest.
+import { isClaimedBy } from "@kolikry/domain";
+import { publishEvents } from "../platform/events.js";
 import { recordTransaction } from "../wallet/ledger.js";
 import { auditWithdrawalAction } from "./access.js";
-import { updateWithdrawal } from "./queries.js";
+import { updateWithdrawals } from "./queries.js";
 
-export async function applyClaim(dependencies, transaction, withdrawal, { reviewerId }) {
-  const { id: withdrawalId, courierId, state, claimedBy } = withdrawal;
-  if (state === "processing" && claimedBy === reviewerId) return null; // A retry after a lost response.
-  if (state !== "requested") return "already_claimed";
-  await updateWithdrawal(transaction, withdrawalId, {
-    state: "processing",
-    claimedBy: reviewerId,
-    claimedAt: dependencies.clock.now(),
-  });
-  await publishEvent(transaction, { type: "wallet", courierId });
-  const entry = { reviewerId, action: "withdrawal_claimed", withdrawalId };
-  await auditWithdrawalAction(dependencies, transaction, entry);
-  return null;
+function publishWalletEvents(transaction, withdrawals) {
+  const events = withdrawals.map(({ courierId }) => ({ type: "wallet", courierId }));
+  return publishEvents(transaction, events);
 }
 
-/** `settlement` is `{reviewerId, state: "paid", reference}` or `{reviewerId, state: "failed", failureReason}`. */
-export async function applySettlement(dependencies, transaction, withdrawal, settlement) {
-  const { id: withdrawalId, courierId, amountGnf } = withdrawal;
-  const { reviewerId, ...values } = settlement;
-  if (withdrawal.settledAt) return "already_settled";
-  if (withdrawal.claimedBy !== reviewerId) return "not_claimant";
-  const now = dependencies.clock.now();
-  const isPaid = values.state === "paid";
-  await updateWithdrawal(transaction, withdrawalId, { ...values, settledAt: now });
-  if (isPaid) {
-    await publishEvent(transaction, { type: "wallet", courierId });
-  } else {
-    const reversal = { courierId, type: "reversal", amountGnf, withdrawalId, createdAt: now };
+async function reverseWithdrawals(transaction, withdrawals, createdAt) {
+  for (const { id: withdrawalId, courierId, amountGnf } of withdrawals) {
+    const reversal = { courierId, type: "reversal", amountGnf, withdrawalId, createdAt };
     await recordTransaction(transaction, reversal);
   }
-  const action = isPaid ? "withdrawal_paid" : "withdrawal_failed";
-  await auditWithdrawalAction(dependencies, transaction, { reviewerId, action, withdrawalId });
-  return null;
 }
+
+export const CLAIM_TRANSITION = {
+  getRefusal(withdrawal, reviewerId) {
+    const isRetry = isClaimedBy(withdrawal, reviewerId);
+    return withdrawal.state === "requested" || isRetry ? null : "already_claimed";
+  },
+
+  async applyChange(dependencies, transaction, candidates, { reviewerId }) {
+    const withdrawals = candidates.filter(({ state }) => state === "requested");
+    const values = {
+      state: "processing",
+      claimedBy: reviewerId,
+      claimedAt: dependencies.clock.now(),
+    };
+    await updateWithdrawals(transaction, withdrawals, values);
+    await publishWalletEvents(transaction, withdrawals);
+    const action = "withdrawal_claimed";
+    await auditWithdrawalAction(dependencies, transaction, { reviewerId, action, withdrawals });
+  },
+};
+
+export const SETTLEMENT_TRANSITION = {
+  getRefusal(withdrawal, reviewerId) {
+    if (withdrawal.settledAt) return "already_settled";
+    return isClaimedBy(withdrawal, reviewerId) ? null : "not_claimant";
+  },
+
+  /** `values` is `{state: "paid", reference}` or `{state: "failed", failureReason}`. */
+  async applyChange(dependencies, transaction, withdrawals, { reviewerId, ...values }) {
+    const settledAt = dependencies.clock.now();
+    const isPaid = values.state === "paid";
+    await updateWithdrawals(transaction, withdrawals, { ...values, settledAt });
+    if (isPaid) await publishWalletEvents(transaction, withdrawals);
+    else await reverseWithdrawals(transaction, withdrawals, settledAt);
+    const action = isPaid ? "withdrawal_paid" : "withdrawal_failed";
+    await auditWithdrawalAction(dependencies, transaction, { reviewerId, action, withdrawals });
+  },
+};

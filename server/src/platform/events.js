@@ -6,9 +6,15 @@ const CHANNEL = "courier_events";
 const CONNECTION_CHECK_INTERVAL_MS = SECOND_MS;
 const CONNECTION_CHECK_TIMEOUT_MS = 10 * SECOND_MS;
 
-/** Sends `event` ({type, courierId, deliveryId?}) to every process when `transaction` commits. */
-export async function publishEvent(transaction, event) {
-  await transaction.executeStatement(sql`SELECT pg_notify(${CHANNEL}, ${JSON.stringify(event)})`);
+/** Sends `events` ({type, courierId, deliveryId?}) to every process when `transaction` commits. */
+export async function publishEvents(transaction, events) {
+  const payloads = events.map((event) => JSON.stringify(event));
+  await transaction.executeStatement(sql`
+    SELECT pg_notify(${CHANNEL}, payload) FROM unnest(${payloads}::text[]) AS payload`);
+}
+
+export function publishEvent(transaction, event) {
+  return publishEvents(transaction, [event]);
 }
 
 /**

@@ -14,11 +14,17 @@ export function insertRow(client, tableName, values) {
     RETURNING *`);
 }
 
-/** Sets `values`, keyed by camelCase column name, on the row with `id` and returns that row. */
-export function updateRow(client, tableName, id, values) {
+/** Sets `values`, keyed by camelCase column name, on the rows with `ids` and returns those rows. */
+export function updateRows(client, tableName, ids, values) {
   const assignments = Object.entries(values).map(
     ([name, value]) => sql`${toIdentifier(name)} = ${value}`,
   );
-  return client.queryRow(sql`
-    UPDATE ${toIdentifier(tableName)} SET ${join(assignments)} WHERE id = ${id} RETURNING *`);
+  return client.queryRows(sql`
+    UPDATE ${toIdentifier(tableName)} SET ${join(assignments)} WHERE id = ANY(${ids}) RETURNING *`);
+}
+
+/** Returns the updated row, or null. */
+export async function updateRow(client, tableName, id, values) {
+  const [row = null] = await updateRows(client, tableName, [id], values);
+  return row;
 }
