@@ -35,6 +35,8 @@ export async function openPhonePage({ browser, previewFiles, variant, time }) {
     isMobile: true,
     locale: variant.language,
     timezoneId: "Africa/Conakry",
+    // A page served by `page.route` has no address, so its loopback WebSocket needs this.
+    permissions: ["local-network-access"],
   });
   page.setDefaultTimeout(ACTION_TIMEOUT_MS);
   await page.clock.install({ time });

@@ -13,16 +13,14 @@ const START_TIME = "2027-01-08T14:32:00Z";
 /** Runs `scenario` on its own server, database and page. On failure it saves `failed-NAME.png`. */
 export async function runScenario({ scenario, variant, browser, previewFiles }) {
   const page = await openPhonePage({ browser, previewFiles, variant, time: START_TIME });
-  page.on("pageerror", (error) =>
-    console.error(`${variant.name}/${scenario.name}: ${error.stack}`),
-  );
   const server = await startTestServer({ adapters: { clock: createFrozenClock(START_TIME) } });
   const { t } = createI18n(variant.language);
   const outputDirectory = path.join(SCREENSHOT_DIRECTORY, variant.name);
   const app = createAppDriver({ page, server, variant, t, outputDirectory });
+  const pageError = new Promise((resolve, reject) => page.on("pageerror", reject));
 
   try {
-    await scenario.run({ app, page, server, variant, t });
+    await Promise.race([scenario.run({ app, page, server, variant, t }), pageError]);
   } catch (error) {
     await app.saveScreenshot(`failed-${scenario.name}`);
     throw error;
