@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { Keyboard, ScrollView, StyleSheet, View } from "react-native";
+import { Keyboard, StyleSheet, View } from "react-native";
 import Modal from "react-native-modal";
 import { SafeAreaInsetsContext, useSafeAreaFrame } from "react-native-safe-area-context";
 import { COLORS, RADII, SPACING } from "../constants/theme.js";
@@ -9,6 +9,7 @@ import { useReducedMotion } from "../hooks/useReducedMotion.js";
 import { AppText } from "./AppText.js";
 import { BottomPanel } from "./BottomPanel.js";
 import { IconButton } from "./IconButton.js";
+import { PanelScrollView } from "./PanelScrollView.js";
 
 const ANIMATION_DURATION_MS = 200;
 // react-native-animatable replaces a duration of 0 with its default of one second.
@@ -75,14 +76,7 @@ export function BottomSheet({
             </View>
           )}
           {header}
-          <ScrollView
-            persistentScrollbar
-            alwaysBounceVertical={false}
-            style={styles.scrollView}
-            contentContainerStyle={styles.content}
-          >
-            {children}
-          </ScrollView>
+          <PanelScrollView>{children}</PanelScrollView>
           {footer && <View style={styles.footer}>{footer}</View>}
         </BottomPanel>
       </SafeAreaInsetsContext>
@@ -96,7 +90,5 @@ const styles = StyleSheet.create({
   background: { flex: 1, marginBottom: -RADII.sheet, pointerEvents: "box-none" },
   titleRow: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
   title: { flex: 1 },
-  scrollView: { flexGrow: 0, marginHorizontal: -SPACING.panel },
-  content: { gap: SPACING.md, paddingHorizontal: SPACING.panel },
   footer: { gap: SPACING.sm },
 });

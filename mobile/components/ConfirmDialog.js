@@ -41,13 +41,12 @@ export function ConfirmDialog({
         </Actions>
       }
     >
-      <StatusMessage iconSize={64} style={styles.message} {...messageProps} />
+      <StatusMessage iconSize={64} {...messageProps} />
       {details}
     </BottomSheet>
   );
 }
 
 const styles = StyleSheet.create({
-  message: { paddingVertical: SPACING.xs },
   actions: { gap: SPACING.sm },
 });

@@ -13,5 +13,5 @@ export function EmptyState({ actionLabel, onAction, style, ...messageProps }) {
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, justifyContent: "center", gap: SPACING.panel, padding: SPACING.lg },
+  container: { flexGrow: 1, justifyContent: "center", gap: SPACING.md, padding: SPACING.lg },
 });

@@ -46,7 +46,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: SPACING.md,
     paddingHorizontal: SPACING.row,
-    paddingVertical: SPACING.md,
+    paddingVertical: 10,
   },
   text: { flex: 1, gap: SPACING.xxs },
   trailing: { alignItems: "flex-end", gap: SPACING.xxs },

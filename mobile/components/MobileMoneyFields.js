@@ -14,7 +14,7 @@ import { PhoneField } from "./PhoneField.js";
 const OPERATOR_OPTIONS = MOMO_OPERATORS.map((operator) => ({
   value: operator,
   label: MOMO_OPERATOR_NAMES[operator],
-  icon: "square-rounded",
+  icon: "wallet",
   iconColor: OPERATOR_COLORS[operator],
 }));
 

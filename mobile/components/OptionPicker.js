@@ -20,7 +20,7 @@ export function OptionPicker({ label, options, value, onChange, error, style }) 
             style={[styles.option, option.value === value && styles.selected]}
           >
             <Icon name={option.icon} size={26} color={option.iconColor} />
-            <AppText variant="label" align="center">
+            <AppText variant="label" align="center" style={styles.label}>
               {option.label}
             </AppText>
             {option.value === value && (
@@ -36,7 +36,8 @@ export function OptionPicker({ label, options, value, onChange, error, style }) 
 const styles = StyleSheet.create({
   options: { flexDirection: "row", gap: SPACING.sm },
   option: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     alignItems: "center",
     gap: SPACING.xs,
     paddingHorizontal: SPACING.xxs,
@@ -46,6 +47,8 @@ const styles = StyleSheet.create({
     borderRadius: RADII.option,
     backgroundColor: COLORS.surface,
   },
+  // Short labels get tiles of equal width, and a long one widens its tile before it wraps.
+  label: { minWidth: 64 },
   selected: { borderColor: COLORS.brand, backgroundColor: COLORS.brandTint },
   check: { position: "absolute", top: 6, right: 6 },
 });

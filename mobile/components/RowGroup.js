@@ -19,6 +19,6 @@ export function RowGroup({ children, style, ...viewProps }) {
 }
 
 const styles = StyleSheet.create({
-  group: { gap: 0, padding: 0 },
+  group: { gap: 0, paddingHorizontal: 0, paddingVertical: SPACING.xxs },
   divider: { marginHorizontal: SPACING.row },
 });

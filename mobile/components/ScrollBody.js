@@ -1,20 +1,21 @@
 import { useCallback, useRef } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
-import { SPACING } from "../constants/theme.js";
 import { FocusedFieldContext } from "../context/FocusedFieldContext.js";
 
 /**
  * The scrolling part of a screen. When the keyboard shrinks it or an error message extends it,
- * it scrolls to the focused field, so that the label, the input and the message stay visible.
+ * it centres the focused field, so that the label, the input and the message stay visible.
  */
 export function ScrollBody({ children, contentStyle, ...scrollViewProps }) {
   const scrollViewRef = useRef(null);
   const contentRef = useRef(null);
   const focusedFieldRef = useRef(null);
+  const viewportHeightRef = useRef(0);
 
   const scrollToFocusedField = useCallback(() => {
-    focusedFieldRef.current?.measureLayout(contentRef.current, (left, top) => {
-      scrollViewRef.current?.scrollTo({ y: Math.max(0, top - SPACING.md) });
+    focusedFieldRef.current?.measureLayout(contentRef.current, (left, top, width, height) => {
+      const marginHeight = Math.max(0, (viewportHeightRef.current - height) / 2);
+      scrollViewRef.current?.scrollTo({ y: Math.max(0, top - marginHeight) });
     });
   }, []);
 
@@ -26,12 +27,17 @@ export function ScrollBody({ children, contentStyle, ...scrollViewProps }) {
     [scrollToFocusedField],
   );
 
+  function handleLayout({ nativeEvent }) {
+    viewportHeightRef.current = nativeEvent.layout.height;
+    scrollToFocusedField();
+  }
+
   return (
     <ScrollView
       ref={scrollViewRef}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
-      onLayout={scrollToFocusedField}
+      onLayout={handleLayout}
       onContentSizeChange={scrollToFocusedField}
       {...scrollViewProps}
     >

@@ -28,6 +28,6 @@ export function StatusMessage({ icon, tone = "brand", iconSize = 96, title, mess
 }
 
 const styles = StyleSheet.create({
-  container: { gap: 6 },
+  container: { gap: 6, paddingVertical: SPACING.sm },
   icon: { alignSelf: "center", marginBottom: SPACING.sm, borderWidth: 1 },
 });

@@ -8,20 +8,34 @@ import {
   useRef,
 } from "react";
 
+// react-native-modal reports a modal as hidden just before iOS has dismissed its view controller.
+const NATIVE_DISMISSAL_DELAY_MS = 100;
+
 const SheetQueueContext = createContext(null);
 
-/** The queue lists `{id, isUrgent}` in request order. Its first sheet owns the native modal. */
-function reduceQueue(queue, { type, id, isUrgent }) {
-  const isQueued = queue.some((sheet) => sheet.id === id);
-  if (type === "enqueue") return isQueued ? queue : [...queue, { id, isUrgent }];
-  return isQueued ? queue.filter((sheet) => sheet.id !== id) : queue;
+/** `sheets` lists `{id, isUrgent}` in request order. The first one shows unless `isPaused`. */
+function reduceQueue(queue, { type, id, isUrgent, wasOnScreen }) {
+  const { sheets, isPaused } = queue;
+  const isQueued = sheets.some((sheet) => sheet.id === id);
+
+  if (type === "enqueue" && !isQueued) return { sheets: [...sheets, { id, isUrgent }], isPaused };
+  if (type === "dequeue" && isQueued) {
+    return { sheets: sheets.filter((sheet) => sheet.id !== id), isPaused: isPaused || wasOnScreen };
+  }
+  return type === "resume" ? { sheets, isPaused: false } : queue;
 }
 
 /** Serializes sheets, because iOS shows neither modal when one opens while another is closing. */
 export function SheetQueueProvider({ children }) {
-  const [queue, dispatch] = useReducer(reduceQueue, []);
+  const [queue, dispatch] = useReducer(reduceQueue, { sheets: [], isPaused: false });
 
-  return <SheetQueueContext value={{ queue, dispatch }}>{children}</SheetQueueContext>;
+  useEffect(() => {
+    if (!queue.isPaused) return undefined;
+    const timeoutId = setTimeout(() => dispatch({ type: "resume" }), NATIVE_DISMISSAL_DELAY_MS);
+    return () => clearTimeout(timeoutId);
+  }, [queue.isPaused]);
+
+  return <SheetQueueContext value={{ ...queue, dispatch }}>{children}</SheetQueueContext>;
 }
 
 /**
@@ -31,15 +45,15 @@ export function SheetQueueProvider({ children }) {
  */
 export function useSheetQueue({ isVisible, isUrgent, onClose }) {
   const id = useId();
-  const { queue, dispatch } = useContext(SheetQueueContext);
+  const { sheets, isPaused, dispatch } = useContext(SheetQueueContext);
   const isOnScreenRef = useRef(false);
-  const isPreempted = !isUrgent && queue.some((sheet) => sheet.isUrgent);
+  const isPreempted = !isUrgent && sheets.some((sheet) => sheet.isUrgent);
   const isRequested = isVisible && !isPreempted;
-  const isPresented = isRequested && queue[0]?.id === id;
+  const isPresented = isRequested && !isPaused && sheets[0]?.id === id;
 
   const dequeue = useCallback(() => {
+    dispatch({ type: "dequeue", id, wasOnScreen: isOnScreenRef.current });
     isOnScreenRef.current = false;
-    dispatch({ type: "dequeue", id });
   }, [dispatch, id]);
 
   useEffect(() => {

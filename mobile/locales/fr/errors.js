@@ -13,6 +13,7 @@ export default {
   resend_too_soon: "Un code vient d’être envoyé. Vous pourrez en demander un autre dans {{delay}}.",
   sms_unavailable: "Nous n’avons pas pu envoyer le SMS. Réessayez.",
   invalid_code: "Code incorrect. Vérifiez le SMS et réessayez.",
+  invalid_code_zero: "Code incorrect, et plus aucun essai. Demandez un nouveau code.",
   invalid_code_one: "Code incorrect. Il vous reste {{count}} essai.",
   invalid_code_other: "Code incorrect. Il vous reste {{count}} essais.",
   code_expired: "Ce code a expiré. Demandez-en un nouveau.",

@@ -34,6 +34,8 @@ export function CodeEntryScreen({ navigation, route }) {
       <OnboardingCard footer={entry.needsNewCode ? resendControl : continueButton}>
         <Recipient phone={route.params.phone} onEdit={navigation.goBack} />
         <CodeField
+          // Remounting after a resend focuses the field again.
+          key={entry.resendDeadlineMs}
           value={entry.code}
           error={entry.errorMessage}
           isReadOnly={entry.needsNewCode}

@@ -141,21 +141,22 @@ describe("Code entry", () => {
     expect(screen.getByRole("tab", { name: "Home" })).toBeSelected();
   });
 
-  test.each(["code_expired", "too_many_attempts"])(
-    "after %s, a new code signs in",
-    async (errorCode) => {
-      const { server } = await renderCodeEntry();
-      await advanceTime(CODE_RESEND_DELAY_MS);
-      server.refuse(VERIFY_ROUTE, errorCode);
-      await enterText(CODE_LABEL, "000000");
-      expect(screen.getByRole("alert")).toHaveTextContent(/Ask for a new/);
+  test.each([
+    ["code_expired", {}],
+    ["too_many_attempts", {}],
+    ["invalid_code", { remainingAttemptCount: 0 }],
+  ])("after %s %j, a new code signs in", async (errorCode, details) => {
+    const { server } = await renderCodeEntry();
+    await advanceTime(CODE_RESEND_DELAY_MS);
+    server.refuse(VERIFY_ROUTE, errorCode, details);
+    await enterText(CODE_LABEL, "000000");
+    expect(screen.getByRole("alert")).toHaveTextContent(/Ask for a new/);
 
-      server.restore(VERIFY_ROUTE);
-      await pressButton("Resend the code");
-      await enterText(CODE_LABEL, VALID_CODE);
-      expect(screen.getByRole("tab", { name: "Home" })).toBeSelected();
-    },
-  );
+    server.restore(VERIFY_ROUTE);
+    await pressButton("Resend the code");
+    await enterText(CODE_LABEL, VALID_CODE);
+    expect(screen.getByRole("tab", { name: "Home" })).toBeSelected();
+  });
 
   test("a code cannot be resent during the countdown", async () => {
     await renderCodeEntry();

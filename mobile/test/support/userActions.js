@@ -4,15 +4,18 @@ import { DeviceEventEmitter, Platform } from "react-native";
 import { flushPromises } from "./startServices.js";
 import { advanceTime } from "./workActions.js";
 
-const TRANSITION_TIMEOUT_MS = 350;
+const TRANSITION_TIMEOUT_MS = 250;
+const MAX_CHAINED_TRANSITIONS = 3;
 
 export const getButton = (name) => screen.getByRole("button", { name });
 
-/** Finishes two transitions in a row, such as one sheet closing and the next one opening. */
+/** Finishes chained transitions, such as one sheet closing and the next one opening. */
 export async function finishTransitions() {
   await act(flushPromises);
-  await advanceTime(TRANSITION_TIMEOUT_MS);
-  await advanceTime(TRANSITION_TIMEOUT_MS);
+  // React renders, and so starts the next transition, only when `act` returns.
+  for (let index = 0; index < MAX_CHAINED_TRANSITIONS; index += 1) {
+    await advanceTime(TRANSITION_TIMEOUT_MS);
+  }
 }
 
 /** Runs `action`, then waits for the requests and transitions that it starts. */

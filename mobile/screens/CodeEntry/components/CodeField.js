@@ -10,6 +10,7 @@ import { useFieldFocus } from "../../../hooks/useFieldFocus.js";
 export function CodeField({ value, error, isReadOnly, onChangeText }) {
   const { t } = useTranslation();
   const { fieldRef, isFocused, setIsFocused } = useFieldFocus();
+  const currentIndex = isFocused && !isReadOnly ? value.length : null;
 
   return (
     <View ref={fieldRef} collapsable={false} style={styles.field}>
@@ -21,7 +22,7 @@ export function CodeField({ value, error, isReadOnly, onChangeText }) {
             style={[
               styles.box,
               error && styles.invalidBox,
-              isFocused && index === value.length && styles.currentBox,
+              index === currentIndex && styles.currentBox,
             ]}
           >
             <AppText variant="title">{value[index]}</AppText>

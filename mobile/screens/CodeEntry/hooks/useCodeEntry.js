@@ -10,6 +10,10 @@ import { parseCodeInput } from "../parseCodeInput.js";
 
 const UNUSABLE_CODE_ERRORS = ["code_expired", "too_many_attempts"];
 
+function isCodeUnusable(error) {
+  return UNUSABLE_CODE_ERRORS.includes(error.code) || error.remainingAttemptCount === 0;
+}
+
 function calculateDeadlineMs(delaySeconds) {
   return Date.now() + delaySeconds * SECOND_MS;
 }
@@ -66,7 +70,7 @@ export function useCodeEntry({ phone, resendAfterSeconds }) {
     resendDeadlineMs,
     isVerifying: verification.isPending,
     isResending: codeRequest.isPending,
-    needsNewCode: UNUSABLE_CODE_ERRORS.includes(verification.error?.code),
+    needsNewCode: verification.isError && isCodeUnusable(verification.error),
     changeCode,
     submitCode: () => verifyCode(code),
     resendCode,

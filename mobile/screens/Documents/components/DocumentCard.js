@@ -22,6 +22,6 @@ export function DocumentCard({ document, vehicleType }) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, padding: 0 },
-  photo: { height: 120, margin: SPACING.row, marginTop: 0 },
+  card: { gap: 0, padding: 0, paddingTop: SPACING.xxs },
+  photo: { height: 108, margin: SPACING.row, marginTop: 0 },
 });

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Amount } from "../../../components/Amount.js";
 import { ListRow } from "../../../components/ListRow.js";
-import { COLORS, RADII, SHADOWS } from "../../../constants/theme.js";
+import { COLORS, RADII, SHADOWS, SPACING } from "../../../constants/theme.js";
 import { useFormatters } from "../../../hooks/useFormatters.js";
 
 const EXAMPLE_TRIP_METERS = 3600;
@@ -33,6 +33,7 @@ export function EarningExample() {
 
 const styles = StyleSheet.create({
   card: {
+    paddingVertical: SPACING.md,
     borderRadius: RADII.card,
     backgroundColor: COLORS.surface,
     transform: [{ rotate: "-3deg" }],
