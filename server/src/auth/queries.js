@@ -42,8 +42,6 @@ export function eraseCodesOfPhone(client, phone) {
     UPDATE sign_in_codes SET phone = NULL, code_hash = NULL WHERE phone = ${phone}`);
 }
 
-export { eraseCodesOfPhone as deleteCodesOfPhone };
-
 export function deleteCodesCreatedBefore(client, cutoff) {
   return client.executeStatement(sql`DELETE FROM sign_in_codes WHERE created_at < ${cutoff}`);
 }
