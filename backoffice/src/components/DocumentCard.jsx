@@ -23,7 +23,7 @@ function DocumentPreview({ title, fileUrl, onOpen }) {
   if (status === "failed") {
     return (
       <Stack className={classes.preview} role="alert" align="center" justify="center" gap="xs">
-        <Text size="sm" ta="center">
+        <Text size="sm" ta="center" px="md">
           {t("documents.loadFailed")}
         </Text>
         <Button size="xs" onClick={() => setStatus("loading")}>

@@ -2,7 +2,8 @@
   position: relative;
   display: flex;
   width: 100%;
-  aspect-ratio: 6 / 5;
+  max-height: 30dvh;
+  aspect-ratio: 4 / 3;
   overflow: hidden;
   border-radius: var(--mantine-radius-md);
   background: var(--kolikry-background);

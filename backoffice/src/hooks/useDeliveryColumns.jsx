@@ -6,18 +6,20 @@ import { DeliveryBadges } from "../components/DeliveryBadges.jsx";
 import { RowLink } from "../components/RowLink.jsx";
 import { MISSING_VALUE } from "../utils/details.js";
 import { useFormatters } from "./useFormatters.js";
+import { useIsNarrowScreen } from "./useIsNarrowScreen.js";
 
 export function useDeliveryColumns() {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
-  return [
+  const isNarrowScreen = useIsNarrowScreen();
+  const columns = [
     {
       key: "reference",
       header: t("deliveries.columns.reference"),
       render: ({ id, createdAt }) => (
         <>
           <RowLink to={`/deliveries/${id}`}>{formatShortId(id)}</RowLink>
-          <Text size="xs" c="dimmed">
+          <Text size="xs" c="dimmed" w="max-content">
             {formatDateTime(createdAt)}
           </Text>
         </>
@@ -57,4 +59,5 @@ export function useDeliveryColumns() {
       render: ({ state, flags }) => <DeliveryBadges state={state} flags={flags} />,
     },
   ];
+  return isNarrowScreen ? columns.filter(({ key }) => key !== "earning") : columns;
 }

@@ -12,7 +12,7 @@ export default {
   },
   columns: {
     reference: "Reference",
-    trip: "Merchant and destination",
+    trip: "Trip",
     courier: "Courier",
     earning: "Earning (GNF)",
     state: "State",

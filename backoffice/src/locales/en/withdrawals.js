@@ -39,6 +39,7 @@ export default {
   ownClaim: "Claimed by you",
   otherClaim: "Claimed by {{name}}",
   closing: "closing",
+  reassigned: "reassigned",
   select: "Select {{name}}",
   selectAll: "Select the whole page",
   copyNumber: "Copy the number",
@@ -80,6 +81,7 @@ export default {
     name: "Export {{reference}}",
     remaining_one: "{{count}} withdrawal to settle",
     remaining_other: "{{count}} withdrawals to settle",
+    select: "Select its rows",
     repeat: "Download again",
     repeatTitle: "Download this file again?",
     repeatWarning:

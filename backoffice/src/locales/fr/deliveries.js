@@ -12,7 +12,7 @@ export default {
   },
   columns: {
     reference: "Référence",
-    trip: "Commerce et destination",
+    trip: "Trajet",
     courier: "Livreur",
     earning: "Gain (GNF)",
     state: "État",

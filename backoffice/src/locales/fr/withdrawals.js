@@ -39,6 +39,7 @@ export default {
   ownClaim: "Pris par vous",
   otherClaim: "Pris par {{name}}",
   closing: "clôture",
+  reassigned: "réattribué",
   select: "Sélectionner {{name}}",
   selectAll: "Sélectionner toute la page",
   copyNumber: "Copier le numéro",
@@ -80,6 +81,7 @@ export default {
     name: "Export {{reference}}",
     remaining_one: "{{count}} retrait à régler",
     remaining_other: "{{count}} retraits à régler",
+    select: "Sélectionner",
     repeat: "Télécharger à nouveau",
     repeatTitle: "Télécharger ce fichier à nouveau ?",
     repeatWarning:

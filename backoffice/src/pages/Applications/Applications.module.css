@@ -49,6 +49,11 @@
   background: var(--kolikry-background);
 }
 
+/* Keeps the focused control clear of the verdict bar. */
+.layout :is(button, textarea) {
+  scroll-margin-bottom: 80px;
+}
+
 /* On a tablet the queue is a strip above the application, so that the documents keep their width. */
 @media (width < 75em) {
   .layout {

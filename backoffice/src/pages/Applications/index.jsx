@@ -45,17 +45,14 @@ export function ApplicationsPage() {
     await navigate(next ? `/applications/${next.id}${search}` : "/applications");
   }
 
-  if (!courierId) {
-    // A cached queue can start with an application that has had its verdict since.
-    const isQueueCurrent = queue.query.isSuccess && !queue.query.isFetching;
-    if (queue.items.length === 0) return <EmptyQueuePage query={queue.query} />;
-    if (isQueueCurrent)
-      return <Navigate to={`/applications/${queue.items[0].id}${search}`} replace />;
-  }
+  if (!courierId && queue.items.length === 0) return <EmptyQueuePage query={queue.query} />;
 
+  // A cached queue can start with an application that has had its verdict since.
+  const shouldOpenOldest = !courierId && !queue.query.isFetching;
   return (
     <div className={classes.layout}>
       <ApplicationQueue queue={queue} />
+      {shouldOpenOldest && <Navigate to={`/applications/${queue.items[0].id}${search}`} replace />}
       {courierId && (
         <ApplicationPanel key={courierId} courierId={courierId} onNext={openNextApplication} />
       )}

@@ -9,6 +9,7 @@ import { Page } from "../../components/Page.jsx";
 import { PagedTable } from "../../components/PagedTable.jsx";
 import { RowLink } from "../../components/RowLink.jsx";
 import { SearchField } from "../../components/SearchField.jsx";
+import { useIsNarrowScreen } from "../../hooks/useIsNarrowScreen.js";
 import { usePagedList } from "../../hooks/usePagedList.js";
 import { useUrlFilters } from "../../hooks/useUrlFilters.js";
 import { formatVehicle } from "../../utils/details.js";
@@ -32,6 +33,7 @@ function CourierCell({ courier: { id, fullName, phone } }) {
 
 function useCourierColumns() {
   const { t } = useTranslation();
+  const isNarrowScreen = useIsNarrowScreen();
   const columns = [
     { key: "courier", render: (courier) => <CourierCell courier={courier} /> },
     { key: "vehicle", render: (courier) => formatVehicle(courier, t) },
@@ -47,7 +49,9 @@ function useCourierColumns() {
       render: ({ balanceGnf }) => <Text fw={700}>{formatAmount(balanceGnf)}</Text>,
     },
   ];
-  return columns.map((column) => ({ ...column, header: t(`couriers.columns.${column.key}`) }));
+  return columns
+    .filter(({ key }) => !isNarrowScreen || key !== "deliveries")
+    .map((column) => ({ ...column, header: t(`couriers.columns.${column.key}`) }));
 }
 
 export function CouriersPage() {

@@ -1,5 +1,5 @@
 import { formatAmount, formatGnf } from "@kolikry/domain";
-import { SimpleGrid, Skeleton, Stack } from "@mantine/core";
+import { Paper, SimpleGrid, Skeleton, Stack } from "@mantine/core";
 import { useTranslation } from "react-i18next";
 import { Page } from "../../components/Page.jsx";
 import { QueryState } from "../../components/QueryState.jsx";
@@ -7,11 +7,23 @@ import { useApiQuery } from "../../hooks/useApiQuery.js";
 import { DailyChart } from "./DailyChart.jsx";
 import { Figures } from "./Figures.jsx";
 
+function CardSkeletons({ count, height, cols }) {
+  return (
+    <SimpleGrid cols={cols}>
+      {Array.from({ length: count }, (_, index) => (
+        <Paper key={index}>
+          <Skeleton height={height} opacity={0.5} />
+        </Paper>
+      ))}
+    </SimpleGrid>
+  );
+}
+
 function DashboardSkeleton() {
   return (
-    <Stack opacity={0.6}>
-      <Skeleton height={230} radius="lg" />
-      <Skeleton height={380} radius="lg" />
+    <Stack>
+      <CardSkeletons count={6} height={64} cols={{ base: 2, md: 3 }} />
+      <CardSkeletons count={2} height={345} cols={{ base: 1, md: 2 }} />
     </Stack>
   );
 }

@@ -9,7 +9,13 @@ import { SettlementDialog } from "./SettlementDialog.jsx";
 
 function BatchButton({ label, rows, onClick, ...buttonProps }) {
   return (
-    <Button px="md" disabled={rows.length === 0} onClick={() => onClick(rows)} {...buttonProps}>
+    <Button
+      px={{ base: "sm", md: "md" }}
+      fz={{ base: "sm", md: "md" }}
+      disabled={rows.length === 0}
+      onClick={() => onClick(rows)}
+      {...buttonProps}
+    >
       {rows.length > 0 ? `${label} (${rows.length})` : label}
     </Button>
   );

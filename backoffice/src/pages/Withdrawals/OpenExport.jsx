@@ -12,7 +12,7 @@ import { joinDetails } from "../../utils/details.js";
 import { downloadExport } from "./requests.js";
 
 /** One of the reviewer's exports that has rows left to settle. */
-export function OpenExport({ openExport: { id, exportedAt, withdrawalCount, amountGnf } }) {
+export function OpenExport({ openExport: { id, exportedAt, withdrawalIds, amountGnf }, onSelect }) {
   const { t, i18n } = useTranslation();
   const { formatDateTime } = useFormatters();
   const [isConfirming, dialog] = useDisclosure();
@@ -28,13 +28,18 @@ export function OpenExport({ openExport: { id, exportedAt, withdrawalCount, amou
         title={t("withdrawals.export.name", { reference: formatShortId(id) })}
         description={joinDetails(
           formatDateTime(exportedAt),
-          t("withdrawals.export.remaining", { count: withdrawalCount }),
+          t("withdrawals.export.remaining", { count: withdrawalIds.length }),
           formatGnf(amountGnf),
         )}
         action={
-          <Button variant="light" size="sm" onClick={dialog.open}>
-            {t("withdrawals.export.repeat")}
-          </Button>
+          <>
+            <Button variant="light" size="sm" onClick={() => onSelect(withdrawalIds)}>
+              {t("withdrawals.export.select")}
+            </Button>
+            <Button variant="light" size="sm" onClick={dialog.open}>
+              {t("withdrawals.export.repeat")}
+            </Button>
+          </>
         }
       />
       {isConfirming && (

@@ -38,13 +38,18 @@ export function RiskBadges({ flags }) {
   ));
 }
 
-export function CourierCell({ withdrawal: { id, courierId, courierName, isClosing } }) {
+export function CourierCell({ withdrawal }) {
   const { t } = useTranslation();
+  const { id, courierId, courierName, isClosing, reassignedAt } = withdrawal;
   return (
     <>
       <CourierLink courierId={courierId} name={courierName} />
       <Text size="xs" c="dimmed">
-        {joinDetails(formatShortId(id), isClosing && t("withdrawals.closing"))}
+        {joinDetails(
+          formatShortId(id),
+          isClosing && t("withdrawals.closing"),
+          reassignedAt && t("withdrawals.reassigned"),
+        )}
       </Text>
     </>
   );
@@ -85,12 +90,12 @@ export function AmountCell({ withdrawal }) {
   );
 }
 
-export function DelayCell({ withdrawal: { createdAt, settledAt }, now }) {
+export function DelayCell({ withdrawal: { createdAt, settledAt }, now, ...textProps }) {
   const { formatDuration } = useFormatters();
   const delayMs = new Date(settledAt ?? now) - new Date(createdAt);
   const isLate = !settledAt && delayMs >= WITHDRAWAL_ALERT_DELAY_MS;
   return (
-    <Text w="max-content" {...(isLate && { c: "danger", fw: 700 })}>
+    <Text w="max-content" {...textProps} {...(isLate && { c: "danger", fw: 700 })}>
       {formatDuration(delayMs)}
     </Text>
   );

@@ -21,6 +21,7 @@ import classes from "./Withdrawals.module.css";
 
 // A page is also the largest batch.
 const PAGE_SIZE = 50;
+const DEFAULT_FILTERS = { view: "open", operator: "", search: "" };
 
 function WithdrawalFilters({ filters, setFilters }) {
   const { t } = useTranslation();
@@ -44,14 +45,13 @@ function WithdrawalFilters({ filters, setFilters }) {
             label: t(`withdrawals.views.${value}`),
           }))}
           value={filters.view}
-          disabled={filters.search !== ""}
-          onChange={({ target }) => setFilters({ view: target.value })}
+          onChange={({ target }) => setFilters({ view: target.value, search: "" })}
         />
         <SearchField
           w={220}
           label={t("withdrawals.search")}
           value={filters.search}
-          onChange={(search) => setFilters({ search }, { replace: true })}
+          onChange={(search) => setFilters({ ...DEFAULT_FILTERS, search }, { replace: true })}
         />
       </Group>
     </Group>
@@ -60,7 +60,7 @@ function WithdrawalFilters({ filters, setFilters }) {
 
 export function WithdrawalsPage() {
   const { t } = useTranslation();
-  const [filters, setFilters] = useUrlFilters({ view: "open", operator: "", search: "" });
+  const [filters, setFilters] = useUrlFilters(DEFAULT_FILTERS);
   const { view, operator, search } = filters;
   const list = usePagedList("/admin/withdrawals", { ...filters, limit: PAGE_SIZE });
   const summary = useApiQuery(
@@ -76,6 +76,11 @@ export function WithdrawalsPage() {
   // Claimed rows leave the "requested" view, and the reviewer's next step needs them on screen.
   function showClaimedRows() {
     if (view === "requested") setFilters({ view: "mine" });
+  }
+
+  function selectExportedRows(withdrawalIds) {
+    setFilters({ ...DEFAULT_FILTERS, view: "mine" });
+    selection.setSelectedIds(withdrawalIds);
   }
 
   return (
@@ -95,7 +100,7 @@ export function WithdrawalsPage() {
       <Totals summary={summary.data} />
       <WithdrawalFilters filters={filters} setFilters={setFilters} />
       {summary.data?.openExports.map((openExport) => (
-        <OpenExport key={openExport.id} openExport={openExport} />
+        <OpenExport key={openExport.id} openExport={openExport} onSelect={selectExportedRows} />
       ))}
       <PagedTable
         list={list}
