@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { describe, it } from "node:test";
 import sql from "sql-template-tag";
-import { recordAuditEntry } from "../src/audit/queries.js";
+import { insertRow } from "../src/platform/rows.js";
 import { expectSuccess } from "./support/apiClient.js";
 import { assertFields } from "./support/assertFields.js";
 import { listAuditActions, listIds } from "./support/backofficeLists.js";
@@ -14,15 +14,10 @@ import { setUpTestServer } from "./support/setUpTestServer.js";
 const testServer = setUpTestServer();
 
 async function insertEntry(values) {
-  const id = randomUUID();
-  const defaults = {
+  const { id } = await insertRow(testServer.database, "audit_entries", {
     action: "delivery_cancelled",
     subjectType: "delivery",
     subjectId: randomUUID(),
-  };
-  await recordAuditEntry(testServer.database, {
-    id,
-    ...defaults,
     createdAt: testServer.clock.now(),
     ...values,
   });

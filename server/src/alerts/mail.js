@@ -1,6 +1,10 @@
-import { formatShortId, HOUR_MS } from "@kolikry/domain";
+import {
+  APPLICATION_ALERT_DELAY_MS,
+  formatShortId,
+  HOUR_MS,
+  WITHDRAWAL_ALERT_DELAY_MS,
+} from "@kolikry/domain";
 import { createBackofficeUrl } from "../reviewers/backofficeUrl.js";
-import { APPLICATION_ALERT_DELAY_MS, WITHDRAWAL_ALERT_DELAY_MS } from "./queries.js";
 
 const TIME_FORMAT = new Intl.DateTimeFormat("fr-FR", {
   dateStyle: "long",

@@ -1,11 +1,8 @@
-import { HOUR_MS } from "@kolikry/domain";
+import { APPLICATION_ALERT_DELAY_MS, WITHDRAWAL_ALERT_DELAY_MS } from "@kolikry/domain";
 import sql from "sql-template-tag";
 import { createStalledCondition } from "../deliveryAdmin/conditions.js";
 import { subtractDuration } from "../platform/clock.js";
 import { IS_OPEN_WITHDRAWAL } from "../withdrawals/queries.js";
-
-export const APPLICATION_ALERT_DELAY_MS = 36 * HOUR_MS;
-export const WITHDRAWAL_ALERT_DELAY_MS = 4 * HOUR_MS;
 
 /** Serializes scans across processes, so that simultaneous alerts stay in one mail. */
 export async function lockAlerts(transaction) {

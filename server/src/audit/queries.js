@@ -1,11 +1,17 @@
 import { addDays, getStartOfDay } from "@kolikry/domain";
 import sql, { empty } from "sql-template-tag";
 import { queryPage } from "../platform/pagination.js";
-import { insertRow } from "../platform/rows.js";
 
-/** Inserts `entry`: {reviewerId, action, subjectType, subjectId, createdAt}. */
-export async function recordAuditEntry(transaction, entry) {
-  await insertRow(transaction, "audit_entries", entry);
+/** Records that `reviewerId` applied `action` to each of `subjectIds`. */
+export async function recordAuditEntries(transaction, entries) {
+  const { reviewerId, action, subjectType, subjectIds, createdAt } = entries;
+  await transaction.executeStatement(sql`
+    INSERT INTO audit_entries (reviewer_id, action, subject_type, subject_id, created_at)
+    SELECT ${reviewerId}, ${action}, ${subjectType}, unnest(${subjectIds}::uuid[]), ${createdAt}`);
+}
+
+export function recordAuditEntry(transaction, { subjectId, ...entry }) {
+  return recordAuditEntries(transaction, { ...entry, subjectIds: [subjectId] });
 }
 
 /** Names are joined when read, so that those of deleted couriers disappear from the log. */

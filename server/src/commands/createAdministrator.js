@@ -4,7 +4,7 @@ import { runCommand } from "../platform/command.js";
 import { loadConfig } from "../platform/config.js";
 import { createDatabase } from "../platform/database.js";
 import { assertDatabaseIsMigrated } from "../platform/migrations.js";
-import { createAdministrator } from "../reviewers/team.js";
+import { bootstrapAdministrator } from "../reviewers/team.js";
 
 const USAGE = 'Usage: npm run create-administrator -- --email ADDRESS --name "FULL NAME"';
 
@@ -17,7 +17,7 @@ await runCommand(async () => {
   await assertDatabaseIsMigrated(config.databaseUrl);
 
   const dependencies = { config, database: createDatabase(config), clock: systemClock };
-  const { url, hourCount } = await createAdministrator(dependencies, { email, fullName });
+  const { url, hourCount } = await bootstrapAdministrator(dependencies, { email, fullName });
   await dependencies.database.close();
   console.log(`Administrator created. Set the password within ${hourCount} h at:\n${url}`);
 });

@@ -51,7 +51,7 @@ export function inviteReviewer(dependencies, actorId, { locale = DEFAULT_LOCALE,
 }
 
 /** Invites an administrator without an actor or a mail, and returns the invitation link. */
-export function createAdministrator(dependencies, { email, fullName }) {
+export function bootstrapAdministrator(dependencies, { email, fullName }) {
   return dependencies.database.runTransaction(async (transaction) => {
     const input = { email, fullName, role: "administrator" };
     const reviewer = await createAccount(dependencies, transaction, null, input);

@@ -3,9 +3,13 @@ import { enqueueJob } from "../platform/jobs.js";
 import { deleteMessage, findMessage, insertMessageIfSubscribed, updateMessage } from "./queries.js";
 import { deriveWebhookSecret } from "./secret.js";
 
+// Runs after SMS and mail, which a backlog for a slow receiver must not delay.
+const JOB_PRIORITY = 1;
+
 /** The key replaces a waiting job of the same message, which restarts its backoff. */
 export function enqueueWebhookJob(transaction, messageId) {
-  return enqueueJob(transaction, "send_webhook", { messageId }, { jobKey: `webhook:${messageId}` });
+  const options = { jobKey: `webhook:${messageId}`, priority: JOB_PRIORITY };
+  return enqueueJob(transaction, "send_webhook", { messageId }, options);
 }
 
 /** Announces the new state of `delivery` to its merchant. The payload holds no personal data. */
