@@ -1,7 +1,10 @@
 import { Table } from "@mantine/core";
 import classes from "./DataTable.module.css";
 
-/** `columns` are `{key, header, render(row), align, width}`, and each of `rows` has an `id`. */
+/**
+ * `columns` are `{key, header, render(row), align, width, visibleFrom}`, where `visibleFrom` is the
+ * Mantine breakpoint under which the column is hidden. Each of `rows` has an `id`.
+ */
 export function DataTable({ label, columns, rows }) {
   return (
     // Focusable, so that the keyboard can scroll a table that is wider than a tablet.
@@ -19,8 +22,8 @@ export function DataTable({ label, columns, rows }) {
       >
         <Table.Thead>
           <Table.Tr>
-            {columns.map(({ key, header, align, width }) => (
-              <Table.Th key={key} scope="col" ta={align} w={width}>
+            {columns.map(({ key, header, align, width, visibleFrom }) => (
+              <Table.Th key={key} scope="col" ta={align} w={width} visibleFrom={visibleFrom}>
                 {header}
               </Table.Th>
             ))}
@@ -29,8 +32,8 @@ export function DataTable({ label, columns, rows }) {
         <Table.Tbody>
           {rows.map((row) => (
             <Table.Tr key={row.id}>
-              {columns.map(({ key, align, render }) => (
-                <Table.Td key={key} ta={align}>
+              {columns.map(({ key, align, visibleFrom, render }) => (
+                <Table.Td key={key} ta={align} visibleFrom={visibleFrom}>
                   {render(row)}
                 </Table.Td>
               ))}

@@ -9,7 +9,7 @@ export function EmptyState({ icon, tone, title, description, action, isCompact, 
         <Text size="lg" fw={800}>
           {title}
         </Text>
-        <Text c="dimmed" maw={440} mt={4}>
+        <Text c="dimmed" maw={440} mt={4} style={{ textWrap: "balance" }}>
           {description}
         </Text>
       </div>

@@ -8,6 +8,7 @@ export function FilterPills({ label, options, value, onChange }) {
         <Button
           key={option.value}
           fz="sm"
+          px={18}
           variant={option.value === value ? "filled" : "default"}
           aria-pressed={option.value === value}
           onClick={() => onChange(option.value)}

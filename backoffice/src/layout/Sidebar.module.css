@@ -47,6 +47,8 @@
   color: white;
 }
 
+/* NavLink adds "pending" while the script of its page downloads. */
+.link:global(.pending),
 .link[aria-current="page"],
 .account:hover {
   background: var(--kolikry-surface-on-dark);

@@ -77,7 +77,8 @@ export default {
       label: "Replace the secret",
       title: "Replace the signing secret?",
       description:
-        "The merchant system will reject messages until it has the new secret. They are retried for about a day.",
+        "The merchant system will reject messages until it has the new secret. They are retried for several hours.",
+      success: "The secret is replaced.",
     },
     remove: {
       label: "Remove",
@@ -88,7 +89,7 @@ export default {
   },
   failures: {
     title: "Undelivered messages",
-    description: "Each one is retried for about a day, and leaves this list once received.",
+    description: "Each one is retried for several hours, and leaves this list once received.",
     retry: "Resend all",
     retried_one: "{{count}} message is being resent.",
     retried_other: "{{count}} messages are being resent.",

@@ -80,7 +80,8 @@ export default {
       label: "Remplacer le secret",
       title: "Remplacer le secret de signature ?",
       description:
-        "Le système marchand refusera les messages tant qu’il n’aura pas le nouveau secret. Ils sont renvoyés pendant environ un jour.",
+        "Le système marchand refusera les messages tant qu’il n’aura pas le nouveau secret. Ils sont renvoyés pendant plusieurs heures.",
+      success: "Le secret est remplacé.",
     },
     remove: {
       label: "Supprimer",
@@ -92,7 +93,7 @@ export default {
   },
   failures: {
     title: "Messages non remis",
-    description: "Chacun est renvoyé pendant environ un jour et quitte cette liste une fois reçu.",
+    description: "Chacun est renvoyé pendant plusieurs heures et quitte cette liste une fois reçu.",
     retry: "Tout renvoyer",
     retried_one: "{{count}} message est en cours de renvoi.",
     retried_other: "{{count}} messages sont en cours de renvoi.",

@@ -24,7 +24,7 @@ function ResetRequestForm() {
     return (
       <EmptyState
         role="status"
-        p={0}
+        py={0}
         tone="success"
         icon={mdiEmailCheckOutline}
         title={t("session.reset.sentTitle")}

@@ -4,37 +4,14 @@ import { mdiKeyOutline } from "@mdi/js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { api } from "../../api/client.js";
-import { ConfirmDialog } from "../../components/ConfirmDialog.jsx";
 import { PagedTable } from "../../components/PagedTable.jsx";
+import { RequestDialog } from "../../components/RequestDialog.jsx";
 import { StatusBadge } from "../../components/StatusBadge.jsx";
 import { useApiMutation } from "../../hooks/useApiMutation.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { usePagedList } from "../../hooks/usePagedList.js";
 import { CardHeader } from "./CardHeader.jsx";
 import { SecretDialog } from "./SecretDialog.jsx";
-
-function RevocationDialog({ keysPath, keyId, onClose }) {
-  const { t } = useTranslation();
-  const revocation = useApiMutation(() => api.delete(`${keysPath}/${keyId}`), {
-    successMessage: t("integrations.keys.revoke.success"),
-    isErrorInline: true,
-    onSuccess: onClose,
-  });
-  return (
-    <ConfirmDialog
-      title={t("integrations.keys.revoke.title")}
-      confirmLabel={t("integrations.keys.revoke.label")}
-      isDanger
-      mutation={revocation}
-      onConfirm={revocation.mutate}
-      onClose={onClose}
-    >
-      <Text c="dimmed">
-        {t("integrations.keys.revoke.description", { prefix: formatApiKeyPrefix(keyId) })}
-      </Text>
-    </ConfirmDialog>
-  );
-}
 
 function useKeyColumns(onRevoke) {
   const { t } = useTranslation();
@@ -47,6 +24,7 @@ function useKeyColumns(onRevoke) {
     },
     {
       key: "createdAt",
+      visibleFrom: "md",
       header: t("integrations.keys.createdAt"),
       render: ({ createdAt }) => formatDate(createdAt),
     },
@@ -129,9 +107,11 @@ export function ApiKeysCard({ merchantId }) {
         />
       )}
       {keyIdToRevoke && (
-        <RevocationDialog
-          keysPath={keysPath}
-          keyId={keyIdToRevoke}
+        <RequestDialog
+          keyPrefix="integrations.keys.revoke"
+          textValues={{ prefix: formatApiKeyPrefix(keyIdToRevoke) }}
+          isDanger
+          sendRequest={() => api.delete(`${keysPath}/${keyIdToRevoke}`)}
           onClose={() => setKeyIdToRevoke(null)}
         />
       )}

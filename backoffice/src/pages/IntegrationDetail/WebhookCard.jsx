@@ -1,18 +1,14 @@
 import { Button, Group, Paper } from "@mantine/core";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { api } from "../../api/client.js";
 import { LabeledValue } from "../../components/LabeledValue.jsx";
+import { RequestDialog } from "../../components/RequestDialog.jsx";
 import { WebhookStatusBadge } from "../../components/WebhookStatusBadge.jsx";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { CardHeader } from "./CardHeader.jsx";
 import { SecretDialog } from "./SecretDialog.jsx";
-import { SecretRotationDialog, WebhookRemovalDialog, WebhookUrlDialog } from "./webhookDialogs.jsx";
-
-const DIALOGS = {
-  url: WebhookUrlDialog,
-  rotation: SecretRotationDialog,
-  removal: WebhookRemovalDialog,
-};
+import { WebhookUrlDialog } from "./WebhookUrlDialog.jsx";
 
 function WebhookDetails({ merchant, onOpenDialog }) {
   const { t } = useTranslation();
@@ -42,13 +38,15 @@ export function WebhookCard({ merchant }) {
   const { t } = useTranslation();
   const [dialogName, setDialogName] = useState(null);
   const [secret, setSecret] = useState(null);
-  const OpenDialog = DIALOGS[dialogName];
+  const webhookPath = `/admin/merchants/${merchant.id}/webhook`;
   const hasWebhook = merchant.webhookUrl !== null;
-
-  function handleSuccess(response) {
-    setDialogName(null);
-    setSecret(response?.secret);
-  }
+  const dialogProps = {
+    onClose: () => setDialogName(null),
+    onSuccess(response) {
+      setDialogName(null);
+      setSecret(response?.secret);
+    },
+  };
 
   return (
     <Paper py="xs">
@@ -67,11 +65,20 @@ export function WebhookCard({ merchant }) {
         }
       />
       {hasWebhook && <WebhookDetails merchant={merchant} onOpenDialog={setDialogName} />}
-      {OpenDialog && (
-        <OpenDialog
-          merchant={merchant}
-          onSuccess={handleSuccess}
-          onClose={() => setDialogName(null)}
+      {dialogName === "url" && <WebhookUrlDialog merchant={merchant} {...dialogProps} />}
+      {dialogName === "rotation" && (
+        <RequestDialog
+          keyPrefix="integrations.webhook.rotate"
+          sendRequest={() => api.post(`${webhookPath}/secret`)}
+          {...dialogProps}
+        />
+      )}
+      {dialogName === "removal" && (
+        <RequestDialog
+          keyPrefix="integrations.webhook.remove"
+          isDanger
+          sendRequest={() => api.delete(webhookPath)}
+          {...dialogProps}
         />
       )}
       {secret && (

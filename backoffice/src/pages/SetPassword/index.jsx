@@ -15,7 +15,7 @@ function InvalidLinkState() {
   const { t } = useTranslation();
   return (
     <EmptyState
-      p={0}
+      py={0}
       icon={mdiLinkVariantOff}
       title={t("session.invalidLink.title")}
       description={t("errors.invalid_token")}

@@ -1,39 +1,29 @@
-import { ActionIcon, Menu, Text } from "@mantine/core";
+import { ActionIcon, Menu } from "@mantine/core";
 import { mdiDotsHorizontal, mdiHistory } from "@mdi/js";
 import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Link } from "react-router";
-import { ConfirmDialog } from "../../components/ConfirmDialog.jsx";
 import { Icon } from "../../components/Icon.jsx";
 import { Notice } from "../../components/Notice.jsx";
-import { useApiMutation } from "../../hooks/useApiMutation.js";
+import { RequestDialog } from "../../components/RequestDialog.jsx";
 import { MEMBER_ACTIONS } from "./memberActions.js";
 
 function MemberActionDialog({ member, action, onClose }) {
   const { t, i18n } = useTranslation();
-  const getText = (key) => t(`team.actions.${action.name}.${key}`, member);
-  const mutation = useApiMutation(() => action.sendRequest(member.id, i18n.language), {
-    successMessage: getText("success"),
-    isErrorInline: true,
-    onSuccess: onClose,
-  });
-
   return (
-    <ConfirmDialog
-      title={getText("title")}
-      confirmLabel={getText("label")}
+    <RequestDialog
+      keyPrefix={`team.actions.${action.name}`}
+      textValues={member}
       isDanger={action.isDanger}
-      mutation={mutation}
-      onConfirm={mutation.mutate}
+      sendRequest={() => action.sendRequest(member.id, i18n.language)}
       onClose={onClose}
     >
-      <Text c="dimmed">{getText("description")}</Text>
       {action.name === "disable" && member.claimedWithdrawalCount > 0 && (
         <Notice tone="warning">
           {t("team.claimWarning", { count: member.claimedWithdrawalCount })}
         </Notice>
       )}
-    </ConfirmDialog>
+    </RequestDialog>
   );
 }
 

@@ -45,7 +45,6 @@ function useMemberColumns() {
     {
       key: "member",
       header: t("team.columns.member"),
-      width: "44%",
       render: (member) => <MemberCell member={member} />,
     },
     { key: "role", header: t("team.columns.role"), render: ({ role }) => t(`team.roles.${role}`) },
@@ -58,6 +57,7 @@ function useMemberColumns() {
     },
     {
       key: "lastSignIn",
+      visibleFrom: "md",
       header: t("team.columns.lastSignIn"),
       render: ({ lastSignedInAt }) => (
         <Text c="dimmed">
