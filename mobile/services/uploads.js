@@ -1,12 +1,9 @@
-import { MINUTE_MS } from "@kolikry/domain";
+import { isApplicationEditable } from "@kolikry/domain";
 import { createStore } from "zustand/vanilla";
 import { AppError, isTransientError } from "./errors.js";
 import { createPersistedStore } from "./persistedStore.js";
 import { compressPhoto } from "./photoCompression.js";
-import { createTimer } from "./timer.js";
-
-// Progress counts the bytes handed to the system, whose buffer can take a minute to drain on 2G.
-export const UPLOAD_STALL_TIMEOUT_MS = 2 * MINUTE_MS;
+import { startTransfer } from "./transfer.js";
 
 /** Picks, compresses and uploads the document photos. Each document kind has its own slot. */
 export function createUploads({ device: { photos, storage }, api, courier }) {
@@ -25,36 +22,11 @@ export function createUploads({ device: { photos, storage }, api, courier }) {
     fileStore.setState({ files: file ? { ...otherFiles, [kind]: file } : otherFiles });
   }
 
-  /** Aborts the slot's current transfer and starts tracking a new one. */
-  function startTransfer(kind) {
-    const controller = new AbortController();
-    const stallTimer = createTimer();
-
-    function end(error = null) {
-      if (controller.signal.aborted) return;
-      stallTimer.stop();
-      controller.abort();
-      transferStore.setState({ [kind]: { progress: 0, error } });
-    }
-
-    function handleStall() {
-      end(new AppError("timeout", `No upload progress for ${UPLOAD_STALL_TIMEOUT_MS} ms.`));
-    }
-
-    function onProgress(progress) {
-      if (controller.signal.aborted) return;
-      stallTimer.start(UPLOAD_STALL_TIMEOUT_MS, handleStall);
-      transferStore.setState({ [kind]: { progress, error: null } });
-    }
-
-    transfers.get(kind)?.end();
-    transfers.set(kind, { signal: controller.signal, onProgress, end });
-    onProgress(0);
-    return transfers.get(kind);
-  }
-
   async function uploadFile(kind, uri) {
-    const { signal, onProgress, end } = startTransfer(kind);
+    transfers.get(kind)?.end();
+    const transfer = startTransfer((status) => transferStore.setState({ [kind]: status }));
+    transfers.set(kind, transfer);
+    const { signal, onProgress, end } = transfer;
     setFile(kind, { uri, isUploaded: false });
     try {
       const filePart = await photos.createFormPart(uri);
@@ -122,10 +94,17 @@ export function createUploads({ device: { photos, storage }, api, courier }) {
   }
 
   function clear() {
+    stop();
     Object.keys(getFiles()).forEach((kind) => setFile(kind, null));
     fileStore.setState({ pickingKind: null });
     transferStore.setState({}, true);
   }
+
+  // After a submission the server has the photos, so the phone need not keep identity papers.
+  courier.subscribe((current) => {
+    const hasFiles = Object.keys(getFiles()).length > 0;
+    if (hasFiles && current && !isApplicationEditable(current.status)) clear();
+  });
 
   return { fileStore, transferStore, pickPhoto, resume, retry, retryInterrupted, stop, clear };
 }

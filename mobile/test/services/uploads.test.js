@@ -1,5 +1,5 @@
 import { MAX_BACKOFF_MS } from "../../services/retry.js";
-import { UPLOAD_STALL_TIMEOUT_MS } from "../../services/uploads.js";
+import { UPLOAD_STALL_TIMEOUT_MS } from "../../services/transfer.js";
 import { buildDraftCourier } from "../support/fixtures.js";
 import { flushPromises, startServices } from "../support/startServices.js";
 
@@ -137,6 +137,16 @@ test("the stored form is erased by a submission whose response is lost", async (
   await flushPromises();
 
   expect(services.application.getDraft()).toBeNull();
+});
+
+test("submitting the application deletes the photos from the phone", async () => {
+  const { device, services, pickPhoto } = await startApplication();
+  await pickPhoto("id_card");
+  device.photos.deletedUris = [];
+
+  await services.application.submit({});
+
+  expect(device.photos.deletedUris).toEqual([device.photos.nextUri]);
 });
 
 test("signing out deletes the photos from the phone", async () => {

@@ -1,0 +1,36 @@
+import { MINUTE_MS } from "@kolikry/domain";
+import { AppError } from "./errors.js";
+import { createTimer } from "./timer.js";
+
+// Progress counts the bytes handed to the system, whose buffer can take a minute to drain on 2G.
+export const UPLOAD_STALL_TIMEOUT_MS = 2 * MINUTE_MS;
+
+/**
+ * Tracks one upload and reports `{progress, error}` to `onChange`. `signal` aborts when `end` is
+ * called or the upload stalls, and nothing is reported after that.
+ */
+export function startTransfer(onChange) {
+  const controller = new AbortController();
+  const { signal } = controller;
+  const stallTimer = createTimer();
+
+  function end(error = null) {
+    if (signal.aborted) return;
+    stallTimer.stop();
+    controller.abort();
+    onChange({ progress: 0, error });
+  }
+
+  function handleStall() {
+    end(new AppError("timeout", `No upload progress for ${UPLOAD_STALL_TIMEOUT_MS} ms.`));
+  }
+
+  function onProgress(progress) {
+    if (signal.aborted) return;
+    stallTimer.start(UPLOAD_STALL_TIMEOUT_MS, handleStall);
+    onChange({ progress, error: null });
+  }
+
+  onProgress(0);
+  return { signal, onProgress, end };
+}
