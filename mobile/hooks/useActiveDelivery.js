@@ -2,7 +2,6 @@ import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
 import { useServices } from "../context/ServicesContext.js";
 import { selectActiveDelivery } from "../services/deliveryState.js";
-import { useQueuedStepCount } from "./useQueuedStepCount.js";
 
 /** `delivery` includes the queued steps. `submitStep` resolves once the step is stored. */
 export function useActiveDelivery() {
@@ -13,5 +12,5 @@ export function useActiveDelivery() {
     if (delivery) await deliveries.submitStep(delivery.id, step, reason);
   }
 
-  return { delivery, queuedStepCount: useQueuedStepCount(), submitStep };
+  return { delivery, submitStep };
 }

@@ -22,7 +22,6 @@ export function usePagedList(queryOptions) {
     error: query.isFetchNextPageError ? null : query.error,
     refetch: query.refetch,
     loadMore,
-    hasMore: query.hasNextPage,
     isLoadingMore: query.isFetchingNextPage,
     loadMoreError: query.isFetchNextPageError ? query.error : null,
   };
