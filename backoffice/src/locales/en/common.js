@@ -4,7 +4,6 @@ export default {
   back: "Back",
   cancel: "Cancel",
   close: "Close",
-  confirm: "Confirm",
   save: "Save",
   retry: "Try again",
   loading: "Loading",

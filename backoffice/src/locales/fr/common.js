@@ -4,7 +4,6 @@ export default {
   back: "Retour",
   cancel: "Annuler",
   close: "Fermer",
-  confirm: "Confirmer",
   save: "Enregistrer",
   retry: "Réessayer",
   loading: "Chargement",
