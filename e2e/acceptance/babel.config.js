@@ -1,0 +1,1 @@
+export { default } from "@kolikry/mobile/babel.config.js";
