@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { COLORS, RADII, SHADOWS, SPACING } from "../constants/theme.js";
 import { usePosition } from "../hooks/usePosition.js";
@@ -8,6 +8,7 @@ import { AppText } from "./AppText.js";
 import { BottomPanel } from "./BottomPanel.js";
 import { DeliveryMap } from "./DeliveryMap.js";
 import { IconButton } from "./IconButton.js";
+import { PanelScrollView } from "./PanelScrollView.js";
 import { ScreenStatusBar } from "./ScreenStatusBar.js";
 
 /** A component of its own, so that a position update re-renders only the map. */
@@ -71,15 +72,7 @@ export function DeliveryLayout({ delivery, leg, title, subtitle, trailing, foote
       </View>
       <BottomPanel>
         {/* The key resets the scroll offset for each step's content. */}
-        <ScrollView
-          key={delivery.state}
-          alwaysBounceVertical={false}
-          persistentScrollbar
-          style={styles.scrollView}
-          contentContainerStyle={styles.content}
-        >
-          {children}
-        </ScrollView>
+        <PanelScrollView key={delivery.state}>{children}</PanelScrollView>
         {footer}
       </BottomPanel>
     </View>
@@ -103,6 +96,4 @@ const styles = StyleSheet.create({
   },
   instruction: { flex: 1 },
   recenterButton: { position: "absolute", right: SPACING.screen, bottom: RADII.sheet + SPACING.md },
-  scrollView: { flexGrow: 0, marginHorizontal: -SPACING.panel },
-  content: { gap: SPACING.md, paddingHorizontal: SPACING.panel },
 });

@@ -95,7 +95,7 @@ export default {
   async "home-under-review"(context) {
     const { app, t } = context;
     await app.signIn(await app.createCourier({ status: "pending" }));
-    await app.press(t(""));
+    await app.press(t("applicationStatus.pending.action"));
     await saveNotice(context, "pending");
     await app.press(t("home.switchLabel"));
     await saveNotice(context, "not_approved");

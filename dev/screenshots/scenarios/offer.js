@@ -1,12 +1,15 @@
 import { SECOND_MS } from "@kolikry/domain";
-import { goOnline, openHome, receiveOffer } from "../shiftSteps.js";
-
-const ACCEPT_URL = "**/offers/*/accept";
+import { ACCEPT_URL, goOnline, openHome, receiveOffer } from "../shiftSteps.js";
 
 async function openOffer(context) {
   await openHome(context);
   await goOnline(context);
   await receiveOffer(context);
+}
+
+/** Keeps the notice of an ended offer open, because it otherwise closes after a few seconds. */
+async function pausePageClock({ page }) {
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 2 * SECOND_MS);
 }
 
 export default {
@@ -18,7 +21,8 @@ export default {
     // The ring takes one second to catch up with the clock.
     await context.page.waitForTimeout(SECOND_MS);
     await app.saveScreenshot("offer-last-seconds");
-    await app.advanceClocks(11 * SECOND_MS);
+    await pausePageClock(context);
+    await context.server.advanceClock(11 * SECOND_MS);
     await app.waitForText(t("offer.expired.title"));
     await app.saveScreenshot("offer-expired");
   },
@@ -39,6 +43,8 @@ export default {
     const { app, t } = context;
     await app.refuseRequests(ACCEPT_URL, "offer_taken");
     await openOffer(context);
+    await context.page.getByRole("button", { name: t("offer.accept") }).click({ trial: true });
+    await pausePageClock(context);
     await app.press(t("offer.accept"));
     await app.waitForText(t("offer.taken.title"));
     await app.saveScreenshot("offer-taken");

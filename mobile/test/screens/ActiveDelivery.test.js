@@ -3,12 +3,12 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { buildCourier, buildDelivery } from "../support/fixtures.js";
 import { pressWhenArmed } from "../support/pressWhenArmed.js";
 import { renderApp } from "../support/renderApp.js";
+import { getButton } from "../support/userActions.js";
 import { advanceTime, getMapProps, setConnected } from "../support/workActions.js";
 
 const DOUBLE_TAP_INTERVAL_MS = 250;
 
-const pressAtOnce = (name) =>
-  act(async () => fireEvent.press(screen.getByRole("button", { name })));
+const pressAtOnce = (name) => act(async () => void fireEvent.press(getButton(name)));
 const getSentSteps = (server) =>
   server.getRequests("POST /deliveries/:id/step").map((request) => request.body);
 

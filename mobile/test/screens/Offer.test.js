@@ -5,12 +5,12 @@ import { COLORS } from "../../constants/theme.js";
 import { buildCourier, buildOffer } from "../support/fixtures.js";
 import { pressWhenArmed } from "../support/pressWhenArmed.js";
 import { renderApp } from "../support/renderApp.js";
+import { getButton } from "../support/userActions.js";
 import { advanceTime, getMapProps } from "../support/workActions.js";
 
 const ACCEPT_ROUTE = "POST /offers/:id/accept";
 const DECLINE_ROUTE = "POST /offers/:id/decline";
 
-const getButton = (name) => screen.getByRole("button", { name });
 const emitOffer = (server, offer = buildOffer()) => act(async () => server.emit("offer", offer));
 
 async function renderOffer(offer) {

@@ -16,5 +16,6 @@ export async function pressWhenArmed(name) {
     timeout: ARMING_TIMEOUT_MS,
     interval: 200,
   });
-  await act(async () => fireEvent.press(getButton()));
+  // `fireEvent` returns the handler's promise, which may wait for a confirmation.
+  await act(async () => void fireEvent.press(getButton()));
 }

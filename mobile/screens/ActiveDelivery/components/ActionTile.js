@@ -23,10 +23,7 @@ export function ActionTile({
 
 const styles = StyleSheet.create({
   tile: {
-    // A longer label gets a wider tile, so that it fits at a large font scale.
-    minWidth: "25%",
-    flexGrow: 1,
-    flexShrink: 1,
+    flex: 1,
     minHeight: SIZES.control,
     alignItems: "center",
     justifyContent: "center",

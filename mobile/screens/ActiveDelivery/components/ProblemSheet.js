@@ -1,13 +1,12 @@
 import { PROBLEM_REASONS } from "@kolikry/domain";
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Badge } from "../../../components/Badge.js";
 import { BottomSheet } from "../../../components/BottomSheet.js";
 import { Button } from "../../../components/Button.js";
-import { ConfirmDialog } from "../../../components/ConfirmDialog.js";
 import { ListRow } from "../../../components/ListRow.js";
 import { SPACING } from "../../../constants/theme.js";
+import { useConfirm } from "../../../context/ConfirmContext.js";
 import { useDeliverySupport } from "../../../hooks/useDeliverySupport.js";
 
 const REASON_ICONS = {
@@ -24,18 +23,22 @@ const REASON_ICONS = {
 export function ProblemSheet({ delivery, isVisible, onClose, onReport }) {
   const { t } = useTranslation();
   const contactSupport = useDeliverySupport(delivery);
-  const [selectedReason, setSelectedReason] = useState(null);
-  const [isConfirming, setIsConfirming] = useState(false);
+  const confirm = useConfirm();
+  const hasParcel = delivery.state === "picked_up";
 
-  function selectReason(reason) {
+  async function selectReason(reason) {
     onClose();
-    setSelectedReason(reason);
-    setIsConfirming(true);
-  }
-
-  function confirmProblem() {
-    setIsConfirming(false);
-    onReport(selectedReason);
+    const isConfirmed = await confirm({
+      hasTapGuard: true,
+      icon: "alert-outline",
+      tone: "danger",
+      title: t("delivery.problem.confirmTitle"),
+      message: t(hasParcel ? "delivery.problem.afterPickup" : "delivery.problem.beforePickup"),
+      details: <Badge label={t(`delivery.reasons.${reason}`)} style={styles.selectedReason} />,
+      confirmLabel: t("delivery.problem.confirm"),
+      cancelLabel: t("delivery.problem.keep"),
+    });
+    if (isConfirmed) onReport(reason);
   }
 
   function openSupportMail() {
@@ -44,55 +47,32 @@ export function ProblemSheet({ delivery, isVisible, onClose, onReport }) {
   }
 
   return (
-    <>
-      <BottomSheet
-        isVisible={isVisible}
-        onClose={onClose}
-        title={t("delivery.problem.title")}
-        footer={
-          <Button
-            label={t("common.contactSupport")}
-            icon="email-outline"
-            variant="text"
-            onPress={openSupportMail}
+    <BottomSheet
+      isVisible={isVisible}
+      onClose={onClose}
+      title={t("delivery.problem.title")}
+      footer={
+        <Button
+          label={t("common.contactSupport")}
+          icon="email-outline"
+          variant="text"
+          onPress={openSupportMail}
+        />
+      }
+    >
+      <View>
+        {PROBLEM_REASONS.map((reason) => (
+          <ListRow
+            key={reason}
+            icon={REASON_ICONS[reason]}
+            title={t(`delivery.reasons.${reason}`)}
+            hasChevron
+            onPress={() => selectReason(reason)}
+            style={styles.reason}
           />
-        }
-      >
-        <View>
-          {PROBLEM_REASONS.map((reason) => (
-            <ListRow
-              key={reason}
-              icon={REASON_ICONS[reason]}
-              title={t(`delivery.reasons.${reason}`)}
-              hasChevron
-              onPress={() => selectReason(reason)}
-              style={styles.reason}
-            />
-          ))}
-        </View>
-      </BottomSheet>
-      <ConfirmDialog
-        hasTapGuard
-        isVisible={isConfirming}
-        icon="alert-outline"
-        tone="danger"
-        title={t("delivery.problem.confirmTitle")}
-        message={t(
-          delivery.state === "picked_up"
-            ? "delivery.problem.afterPickup"
-            : "delivery.problem.beforePickup",
-        )}
-        details={
-          selectedReason && (
-            <Badge label={t(`delivery.reasons.${selectedReason}`)} style={styles.selectedReason} />
-          )
-        }
-        confirmLabel={t("delivery.problem.confirm")}
-        cancelLabel={t("delivery.problem.keep")}
-        onConfirm={confirmProblem}
-        onCancel={() => setIsConfirming(false)}
-      />
-    </>
+        ))}
+      </View>
+    </BottomSheet>
   );
 }
 

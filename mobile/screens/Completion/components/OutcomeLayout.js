@@ -1,9 +1,10 @@
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { AppText } from "../../../components/AppText.js";
 import { BottomPanel } from "../../../components/BottomPanel.js";
 import { Button } from "../../../components/Button.js";
+import { PanelScrollView } from "../../../components/PanelScrollView.js";
 import { ScreenStatusBar } from "../../../components/ScreenStatusBar.js";
 import { TapGuard } from "../../../components/TapGuard.js";
 import { COLORS, SPACING } from "../../../constants/theme.js";
@@ -30,14 +31,8 @@ export function OutcomeLayout({ mark, title, amount, message, onDismiss, childre
         </View>
       </View>
       <BottomPanel>
-        <ScrollView
-          alwaysBounceVertical={false}
-          persistentScrollbar
-          contentContainerStyle={styles.details}
-        >
-          {children}
-        </ScrollView>
-        <TapGuard>
+        <PanelScrollView>{children}</PanelScrollView>
+        <TapGuard style={styles.footer}>
           <Button label={t("common.continue")} onPress={() => onDismiss()} />
         </TapGuard>
       </BottomPanel>
@@ -56,5 +51,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
   },
   text: { alignSelf: "stretch", gap: SPACING.xs },
-  details: { gap: SPACING.md, paddingVertical: SPACING.xs },
+  footer: { paddingTop: SPACING.xs },
 });

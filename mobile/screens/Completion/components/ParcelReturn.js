@@ -1,9 +1,7 @@
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { AppText } from "../../../components/AppText.js";
 import { Button } from "../../../components/Button.js";
-import { ConfirmDialog } from "../../../components/ConfirmDialog.js";
 import { DeliveryLayout } from "../../../components/DeliveryLayout.js";
 import { Destination } from "../../../components/Destination.js";
 import { IconTile } from "../../../components/IconTile.js";
@@ -11,42 +9,38 @@ import { Notice } from "../../../components/Notice.js";
 import { ParcelBadge } from "../../../components/ParcelBadge.js";
 import { TapGuard } from "../../../components/TapGuard.js";
 import { COLORS, SPACING } from "../../../constants/theme.js";
+import { useConfirm } from "../../../context/ConfirmContext.js";
 import { useCallPhone } from "../../../hooks/useCallPhone.js";
 import { useDeliverySupport } from "../../../hooks/useDeliverySupport.js";
 
 function ReturnActions({ delivery, onDismiss }) {
   const { t } = useTranslation();
   const callPhone = useCallPhone();
-  const [isConfirming, setIsConfirming] = useState(false);
+  const confirm = useConfirm();
+
+  async function confirmReturn() {
+    const isConfirmed = await confirm({
+      hasTapGuard: true,
+      icon: "store-check-outline",
+      title: t("delivery.returnParcel.confirmTitle"),
+      message: t("delivery.returnParcel.confirmMessage"),
+      confirmLabel: t("delivery.returnParcel.confirm"),
+      cancelLabel: t("delivery.notYet"),
+    });
+    if (isConfirmed) onDismiss();
+  }
 
   return (
-    <>
-      <TapGuard style={styles.buttons}>
-        <Button
-          label={t("delivery.callMerchant")}
-          icon="phone"
-          variant="secondary"
-          isCompact
-          onPress={() => callPhone(delivery.merchantPhone)}
-        />
-        <Button
-          label={t("delivery.returnParcel.done")}
-          icon="check-bold"
-          onPress={() => setIsConfirming(true)}
-        />
-      </TapGuard>
-      <ConfirmDialog
-        hasTapGuard
-        isVisible={isConfirming}
-        icon="store-check-outline"
-        title={t("delivery.returnParcel.confirmTitle")}
-        message={t("delivery.returnParcel.confirmMessage")}
-        confirmLabel={t("delivery.returnParcel.confirm")}
-        cancelLabel={t("delivery.notYet")}
-        onConfirm={() => onDismiss()}
-        onCancel={() => setIsConfirming(false)}
+    <TapGuard style={styles.buttons}>
+      <Button
+        label={t("delivery.callMerchant")}
+        icon="phone"
+        variant="secondary"
+        isCompact
+        onPress={() => callPhone(delivery.merchantPhone)}
       />
-    </>
+      <Button label={t("delivery.returnParcel.done")} icon="check-bold" onPress={confirmReturn} />
+    </TapGuard>
   );
 }
 

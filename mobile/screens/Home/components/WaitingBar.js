@@ -1,16 +1,19 @@
-import { Animated, StyleSheet, useWindowDimensions, View } from "react-native";
+import { Animated, StyleSheet, View } from "react-native";
 import { COLORS } from "../../../constants/theme.js";
 import { useAnimationLoop } from "../../../hooks/useAnimationLoop.js";
 
-const SWEEP_DURATION_MS = 2000;
+const SWEEP_DURATION_MS = 3000;
 const BAR_HEIGHT = 4;
 const SEGMENT_WIDTH = 96;
+const MAX_OFFSET = 130;
 
 export function WaitingBar() {
   const progress = useAnimationLoop(SWEEP_DURATION_MS);
-  const maxOffset = (useWindowDimensions().width + SEGMENT_WIDTH) / 2;
   const translateX =
-    progress?.interpolate({ inputRange: [0, 1], outputRange: [-maxOffset, maxOffset] }) ?? 0;
+    progress?.interpolate({
+      inputRange: [0, 0.25, 0.75, 1],
+      outputRange: [0, MAX_OFFSET, -MAX_OFFSET, 0],
+    }) ?? 0;
 
   return (
     <View style={styles.track}>
