@@ -138,6 +138,17 @@ describe("the withdrawals page", () => {
     assert.equal((await downloadRecords(page, "Download")).length, 1);
   });
 
+  it("selects the rows of an export again after a reload", async () => {
+    await createWithdrawal(testServer, { courierValues: { fullName: "Fodé Kaba" } });
+    const page = await openOwnClaim();
+    await downloadRecords(page, "Export CSV (1)");
+    await page.reload();
+
+    await clickButton(page, "Select its rows");
+
+    await page.getByRole("button", { name: "Mark paid (1)" }).waitFor();
+  });
+
   it("lets an administrator take over a colleague's claim, with a warning", async () => {
     await claimWithdrawal(testServer, (await createWithdrawal(testServer)).id);
     const page = await openPage("/withdrawals", await createAdministrator(testServer));

@@ -6,13 +6,11 @@ import { DeliveryBadges } from "../components/DeliveryBadges.jsx";
 import { RowLink } from "../components/RowLink.jsx";
 import { MISSING_VALUE } from "../utils/details.js";
 import { useFormatters } from "./useFormatters.js";
-import { useIsNarrowScreen } from "./useIsNarrowScreen.js";
 
 export function useDeliveryColumns() {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
-  const isNarrowScreen = useIsNarrowScreen();
-  const columns = [
+  return [
     {
       key: "reference",
       header: t("deliveries.columns.reference"),
@@ -50,6 +48,7 @@ export function useDeliveryColumns() {
       key: "earning",
       header: t("deliveries.columns.earning"),
       align: "right",
+      visibleFrom: "md",
       render: ({ earningGnf, state }) =>
         state === "cancelled" ? MISSING_VALUE : <Text fw={700}>{formatAmount(earningGnf)}</Text>,
     },
@@ -59,5 +58,4 @@ export function useDeliveryColumns() {
       render: ({ state, flags }) => <DeliveryBadges state={state} flags={flags} />,
     },
   ];
-  return isNarrowScreen ? columns.filter(({ key }) => key !== "earning") : columns;
 }

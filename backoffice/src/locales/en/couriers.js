@@ -100,14 +100,14 @@ export default {
       complaints: "Repeated complaints.",
       documents: "Documents need a new check.",
     },
-    confirm: "Suspend",
+    label: "Suspend",
     success: "Account suspended.",
   },
   reinstate: {
     action: "Reinstate",
     title: "Reinstate {{fullName}}?",
     description: "The courier will be able to go online and get offers again.",
-    confirm: "Reinstate",
+    label: "Reinstate",
     success: "Account reinstated.",
   },
   update: {
@@ -115,7 +115,7 @@ export default {
     title: "Update the licence or the vehicle",
     description:
       "The courier’s status does not change. Afterwards, replace the photo under Documents.",
-    confirm: "Save",
+    label: "Save",
     success: "Changes saved.",
   },
   phone: {
@@ -123,10 +123,10 @@ export default {
     title: "Change the sign-in number",
     warning:
       "This number will open the wallet, so check the courier’s identity first. The old phone will be signed out.",
-    label: "New number",
+    newNumber: "New number",
     description:
       "It must not have a Kolikry account already. The Mobile Money account does not change.",
-    confirm: "Change number",
+    label: "Change number",
     success: "Number changed.",
   },
   closing: {
@@ -134,7 +134,7 @@ export default {
     title: "Open a closing withdrawal?",
     description:
       "At the courier’s request, their balance of {{amount}} becomes payable to {{operator}} {{number}}. They can then delete their account.",
-    confirm: "Open the withdrawal",
+    label: "Open the withdrawal",
     success: "Withdrawal opened. Pay it under Withdrawals.",
   },
 };

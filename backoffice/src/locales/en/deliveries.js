@@ -108,16 +108,21 @@ export default {
     title: "End this delivery?",
     description:
       "It will be cancelled, and {{name}} will earn nothing. Call first: they may be delivering without network.",
-    description_unassigned: "It will be cancelled and no longer offered to couriers.",
-    confirm: "End the delivery",
+    label: "End the delivery",
     success: "Delivery cancelled.",
+  },
+  cancelUnassigned: {
+    title: "$t(deliveries.cancel.title)",
+    description: "It will be cancelled and no longer offered to couriers.",
+    label: "$t(deliveries.cancel.label)",
+    success: "$t(deliveries.cancel.success)",
   },
   deliver: {
     action: "Mark delivered",
     title: "Mark this delivery as delivered?",
     description:
       "{{name}} will be credited {{amount}}. Check first that the customer has the parcel. This is final.",
-    confirm: "Credit the courier",
+    label: "Credit the courier",
     success: "Delivery completed and earning credited.",
   },
 };

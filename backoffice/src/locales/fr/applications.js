@@ -49,11 +49,11 @@ export default {
       text: "Trop sombre, placez-vous à la lumière.",
     },
     faceHidden: {
-      label: "Visage caché",
+      label: "Caché",
       text: "Retirez le casque et les lunettes.",
     },
     otherPerson: {
-      label: "Autre personne",
+      label: "Différent",
       text: "Le visage ne correspond pas à la pièce d’identité.",
     },
     nameMismatch: {

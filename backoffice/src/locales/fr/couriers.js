@@ -100,14 +100,14 @@ export default {
       complaints: "Plaintes répétées.",
       documents: "Documents à revérifier.",
     },
-    confirm: "Suspendre",
+    label: "Suspendre",
     success: "Compte suspendu.",
   },
   reinstate: {
     action: "Réactiver",
     title: "Réactiver {{fullName}} ?",
     description: "Le livreur pourra de nouveau passer en ligne et recevoir des offres.",
-    confirm: "Réactiver",
+    label: "Réactiver",
     success: "Compte réactivé.",
   },
   update: {
@@ -115,7 +115,7 @@ export default {
     title: "Modifier le permis ou le véhicule",
     description:
       "Le statut du livreur ne change pas. Remplacez ensuite la photo dans la rubrique Documents.",
-    confirm: "Enregistrer",
+    label: "Enregistrer",
     success: "Modifications enregistrées.",
   },
   phone: {
@@ -123,10 +123,10 @@ export default {
     title: "Changer le numéro de connexion",
     warning:
       "Ce numéro donnera accès au portefeuille : vérifiez d’abord l’identité du livreur. L’ancien téléphone sera déconnecté.",
-    label: "Nouveau numéro",
+    newNumber: "Nouveau numéro",
     description:
       "Il ne doit pas déjà avoir de compte Kolikry. Le compte Mobile Money ne change pas.",
-    confirm: "Changer de numéro",
+    label: "Changer de numéro",
     success: "Numéro changé.",
   },
   closing: {
@@ -134,7 +134,7 @@ export default {
     title: "Ouvrir un retrait de clôture ?",
     description:
       "À la demande du livreur, son solde de {{amount}} sera à payer sur {{operator}} {{number}}. Il pourra ensuite supprimer son compte.",
-    confirm: "Ouvrir le retrait",
+    label: "Ouvrir le retrait",
     success: "Retrait ouvert. Il est à payer dans Retraits.",
   },
 };

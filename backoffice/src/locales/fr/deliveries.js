@@ -110,16 +110,21 @@ export default {
     title: "Mettre fin à cette livraison ?",
     description:
       "Elle sera annulée, sans gain pour {{name}}. Appelez d’abord : sans réseau, la course continue peut-être.",
-    description_unassigned: "Elle sera annulée et ne sera plus proposée aux livreurs.",
-    confirm: "Mettre fin",
+    label: "Mettre fin",
     success: "Livraison annulée.",
+  },
+  cancelUnassigned: {
+    title: "$t(deliveries.cancel.title)",
+    description: "Elle sera annulée et ne sera plus proposée aux livreurs.",
+    label: "$t(deliveries.cancel.label)",
+    success: "$t(deliveries.cancel.success)",
   },
   deliver: {
     action: "Marquer livrée",
     title: "Marquer cette livraison livrée ?",
     description:
       "{{name}} recevra {{amount}}. Vérifiez d’abord que le client a son colis. C’est définitif.",
-    confirm: "Créditer le livreur",
+    label: "Créditer le livreur",
     success: "Livraison terminée, gain crédité.",
   },
 };

@@ -27,7 +27,7 @@ export function MessageField({ locale, suggestions, value, onChange, ...inputPro
             key={name}
             variant="light"
             size="xs"
-            px={10}
+            px={8}
             onClick={() => appendSuggestion(name)}
           >
             {t(`applications.suggestions.${name}.label`)}

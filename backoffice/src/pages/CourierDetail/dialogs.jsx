@@ -11,6 +11,7 @@ import { api } from "../../api/client.js";
 import { ConfirmDialog } from "../../components/ConfirmDialog.jsx";
 import { Notice } from "../../components/Notice.jsx";
 import { ReasonDialog } from "../../components/ReasonDialog.jsx";
+import { RequestDialog } from "../../components/RequestDialog.jsx";
 import { useCourierAction } from "./useCourierAction.js";
 
 const SUSPENSION_SUGGESTIONS = ["parcelMissing", "complaints", "documents"];
@@ -34,31 +35,29 @@ export function SuspendDialog({ courier, onClose }) {
   );
 }
 
-export function ReinstateDialog({ courier, onClose }) {
-  const { t } = useTranslation();
-  const reinstateCourier = () => api.post(`/admin/couriers/${courier.id}/reinstate`);
-  const dialogProps = useCourierAction("reinstate", reinstateCourier, { courier, onClose });
+export function ReinstateDialog({ courier: { id, fullName }, onClose }) {
   return (
-    <ConfirmDialog {...dialogProps}>
-      <Text>{t("couriers.reinstate.description")}</Text>
-    </ConfirmDialog>
+    <RequestDialog
+      keyPrefix="couriers.reinstate"
+      textValues={{ fullName }}
+      sendRequest={() => api.post(`/admin/couriers/${id}/reinstate`)}
+      onClose={onClose}
+    />
   );
 }
 
 export function ClosingWithdrawalDialog({ courier, onClose }) {
-  const { t } = useTranslation();
-  const openWithdrawal = () => api.post(`/admin/couriers/${courier.id}/closing-withdrawal`);
-  const dialogProps = useCourierAction("closing", openWithdrawal, { courier, onClose });
   return (
-    <ConfirmDialog {...dialogProps}>
-      <Text>
-        {t("couriers.closing.description", {
-          amount: formatGnf(courier.wallet.balanceGnf),
-          operator: MOMO_OPERATOR_NAMES[courier.momoOperator],
-          number: formatNationalNumber(courier.momoNumber),
-        })}
-      </Text>
-    </ConfirmDialog>
+    <RequestDialog
+      keyPrefix="couriers.closing"
+      textValues={{
+        amount: formatGnf(courier.wallet.balanceGnf),
+        operator: MOMO_OPERATOR_NAMES[courier.momoOperator],
+        number: formatNationalNumber(courier.momoNumber),
+      }}
+      sendRequest={() => api.post(`/admin/couriers/${courier.id}/closing-withdrawal`)}
+      onClose={onClose}
+    />
   );
 }
 
@@ -75,7 +74,7 @@ export function PhoneDialog({ courier, onClose }) {
       <Notice tone="warning">{t("couriers.phone.warning")}</Notice>
       <TextInput
         type="tel"
-        label={t("couriers.phone.label")}
+        label={t("couriers.phone.newNumber")}
         description={t("couriers.phone.description")}
         autoComplete="off"
         data-autofocus

@@ -4,7 +4,6 @@ import { useApiMutation } from "../../hooks/useApiMutation.js";
 /** Returns the ConfirmDialog props of the action `name`, whose `onConfirm` calls `sendRequest`. */
 export function useCourierAction(name, sendRequest, { courier, onClose, form }) {
   const { t } = useTranslation();
-  const fullName = courier.fullName ?? t("couriers.unnamed");
   const mutation = useApiMutation(sendRequest, {
     form,
     isErrorInline: true,
@@ -12,8 +11,8 @@ export function useCourierAction(name, sendRequest, { courier, onClose, form }) 
     onSuccess: onClose,
   });
   return {
-    title: t(`couriers.${name}.title`, { fullName }),
-    confirmLabel: t(`couriers.${name}.confirm`),
+    title: t(`couriers.${name}.title`, { fullName: courier.fullName }),
+    confirmLabel: t(`couriers.${name}.label`),
     mutation,
     onConfirm: form ? form.onSubmit((values) => mutation.mutate(values)) : mutation.mutate,
     onClose,

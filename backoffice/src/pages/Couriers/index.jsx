@@ -9,7 +9,6 @@ import { Page } from "../../components/Page.jsx";
 import { PagedTable } from "../../components/PagedTable.jsx";
 import { RowLink } from "../../components/RowLink.jsx";
 import { SearchField } from "../../components/SearchField.jsx";
-import { useIsNarrowScreen } from "../../hooks/useIsNarrowScreen.js";
 import { usePagedList } from "../../hooks/usePagedList.js";
 import { useUrlFilters } from "../../hooks/useUrlFilters.js";
 import { formatVehicle } from "../../utils/details.js";
@@ -31,15 +30,27 @@ function CourierCell({ courier: { id, fullName, phone } }) {
   );
 }
 
+function VehicleCell({ courier: { vehicleType, plate } }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      {formatVehicle({ vehicleType }, t)}
+      <Text size="xs" c="dimmed" w="max-content">
+        {plate}
+      </Text>
+    </>
+  );
+}
+
 function useCourierColumns() {
   const { t } = useTranslation();
-  const isNarrowScreen = useIsNarrowScreen();
   const columns = [
     { key: "courier", render: (courier) => <CourierCell courier={courier} /> },
-    { key: "vehicle", render: (courier) => formatVehicle(courier, t) },
+    { key: "vehicle", render: (courier) => <VehicleCell courier={courier} /> },
     { key: "status", render: (courier) => <CourierBadges courier={courier} /> },
     {
       key: "deliveries",
+      visibleFrom: "md",
       align: "right",
       render: ({ completedCount }) => formatAmount(completedCount),
     },
@@ -49,9 +60,7 @@ function useCourierColumns() {
       render: ({ balanceGnf }) => <Text fw={700}>{formatAmount(balanceGnf)}</Text>,
     },
   ];
-  return columns
-    .filter(({ key }) => !isNarrowScreen || key !== "deliveries")
-    .map((column) => ({ ...column, header: t(`couriers.columns.${column.key}`) }));
+  return columns.map((column) => ({ ...column, header: t(`couriers.columns.${column.key}`) }));
 }
 
 export function CouriersPage() {

@@ -1,10 +1,9 @@
 import { canMarkDelivered, formatGnf } from "@kolikry/domain";
-import { Button, Text } from "@mantine/core";
+import { Button } from "@mantine/core";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { api } from "../../api/client.js";
-import { ConfirmDialog } from "../../components/ConfirmDialog.jsx";
-import { useApiMutation } from "../../hooks/useApiMutation.js";
+import { RequestDialog } from "../../components/RequestDialog.jsx";
 
 const REQUESTS_BY_ACTION = {
   cancel: ({ id, courierId }) =>
@@ -13,28 +12,14 @@ const REQUESTS_BY_ACTION = {
 };
 
 function ActionDialog({ action, delivery, onClose }) {
-  const { t } = useTranslation();
-  const mutation = useApiMutation(REQUESTS_BY_ACTION[action], {
-    isErrorInline: true,
-    successMessage: t(`deliveries.${action}.success`),
-    onSuccess: onClose,
-  });
-  const description = t(`deliveries.${action}.description`, {
-    context: delivery.courierId ? undefined : "unassigned",
-    name: delivery.courierName,
-    amount: formatGnf(delivery.earningGnf),
-  });
   return (
-    <ConfirmDialog
-      title={t(`deliveries.${action}.title`)}
-      confirmLabel={t(`deliveries.${action}.confirm`)}
+    <RequestDialog
+      keyPrefix={delivery.courierId ? `deliveries.${action}` : "deliveries.cancelUnassigned"}
+      textValues={{ name: delivery.courierName, amount: formatGnf(delivery.earningGnf) }}
+      sendRequest={() => REQUESTS_BY_ACTION[action](delivery)}
       isDanger={action === "cancel"}
-      mutation={mutation}
-      onConfirm={() => mutation.mutate(delivery)}
       onClose={onClose}
-    >
-      <Text>{description}</Text>
-    </ConfirmDialog>
+    />
   );
 }
 

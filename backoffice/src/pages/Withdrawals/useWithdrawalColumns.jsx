@@ -1,33 +1,25 @@
 import { Checkbox, Stack } from "@mantine/core";
 import { useTranslation } from "react-i18next";
-import { useIsNarrowScreen } from "../../hooks/useIsNarrowScreen.js";
 import { useNow } from "../../hooks/useNow.js";
 import { AccountCell, AmountCell, CourierCell, DelayCell, StateCell } from "./cells.jsx";
 import classes from "./Withdrawals.module.css";
 
+/** On a tablet the delay moves under the amount, which keeps the risk flags in view. */
 function AmountAndDelayCell(cellProps) {
   return (
     <Stack gap={0} align="end">
       <AmountCell {...cellProps} />
-      <DelayCell {...cellProps} size="xs" c="dimmed" />
+      <DelayCell {...cellProps} size="xs" c="dimmed" hiddenFrom="md" />
     </Stack>
   );
 }
 
-const RECIPIENT_COLUMNS = [
+const DATA_COLUMNS = [
   { key: "courier", Cell: CourierCell },
   { key: "account", Cell: AccountCell },
-];
-const WIDE_COLUMNS = [
-  ...RECIPIENT_COLUMNS,
-  { key: "amount", Cell: AmountCell, align: "right" },
-  { key: "delay", Cell: DelayCell },
-  { key: "state", Cell: StateCell, width: "36%" },
-];
-const NARROW_COLUMNS = [
-  ...RECIPIENT_COLUMNS,
   { key: "amount", Cell: AmountAndDelayCell, align: "right" },
-  { key: "state", Cell: StateCell, width: 170 },
+  { key: "delay", Cell: DelayCell, visibleFrom: "md" },
+  { key: "state", Cell: StateCell, width: { base: 170, md: "36%" } },
 ];
 
 function createSelectionColumn(selection, t) {
@@ -59,8 +51,7 @@ function createSelectionColumn(selection, t) {
 export function useWithdrawalColumns(selection) {
   const { t } = useTranslation();
   const now = useNow();
-  const columns = useIsNarrowScreen() ? NARROW_COLUMNS : WIDE_COLUMNS;
-  const dataColumns = columns.map(({ Cell, ...column }) => ({
+  const dataColumns = DATA_COLUMNS.map(({ Cell, ...column }) => ({
     ...column,
     header: t(`withdrawals.columns.${column.key}`),
     render: (withdrawal) => <Cell withdrawal={withdrawal} now={now} />,
