@@ -1,4 +1,4 @@
-// The schema is the last defence of each invariant, so these tests write to it without the services.
+// These tests write to the tables directly, because the services never violate a constraint.
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { describe, it } from "node:test";

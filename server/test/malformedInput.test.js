@@ -83,6 +83,21 @@ async function listServerErrors(route, validRequest) {
   return errors;
 }
 
+describe("the valid request that each malformed one starts from", () => {
+  // Otherwise a changed field never reaches the handler. Add a new field to SAMPLE_VALUES.
+  it("passes validation on each route that takes JSON", async (context) => {
+    for (const route of routes.filter(({ schema }) => schema.body)) {
+      await context.test(route.name, async () => {
+        const validRequest = await createValidRequest(testServer, route);
+
+        const { code } = await callRoute(testServer, route, validRequest);
+
+        assert.doesNotMatch(code ?? "", /validation_failed|unauthorized|not_found/);
+      });
+    }
+  });
+});
+
 describe("a malformed path, query or body", () => {
   it("causes no server error on any route", async (context) => {
     for (const route of routes.filter(({ method }) => method !== "HEAD")) {

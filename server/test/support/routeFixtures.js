@@ -85,11 +85,13 @@ function buildValue(schema, name, id) {
   return schema.enum?.[0] ?? SAMPLE_VALUES[name] ?? "sample text value";
 }
 
-/** Returns JSON text with the required fields of `route`, or undefined if it takes no JSON body. */
+/** Returns the JSON text of a valid body for `route`, or undefined if it takes no JSON. */
 export function buildValidBody({ schema }, id) {
   if (!schema.body) return undefined;
   const { required, properties } = schema.body;
-  const entries = required.map((name) => [name, buildValue(properties[name], name, id)]);
+  const entries = Object.keys(properties)
+    .filter((name) => required.includes(name) || name in SAMPLE_VALUES)
+    .map((name) => [name, buildValue(properties[name], name, id)]);
   return JSON.stringify(Object.fromEntries(entries));
 }
 
