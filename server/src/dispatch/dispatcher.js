@@ -5,18 +5,22 @@ import { dispatchCourier, dispatchDelivery } from "./service.js";
  * A failed or interrupted run loses nothing: `retryOpenDeliveries` repeats it.
  */
 export function createDispatcher(dependencies) {
-  const pendingRuns = new Set();
+  const lastRunsById = new Map();
 
-  function trackRun(promise) {
-    const run = promise
+  // The runs of one delivery or courier are serialized: the second usually has nothing left to route.
+  function scheduleRun(dispatch, id) {
+    const run = Promise.resolve(lastRunsById.get(id))
+      .then(() => dispatch({ ...dependencies, dispatcher }, id))
       .catch((error) => dependencies.logger.error({ err: error }, "dispatch failed"))
-      .finally(() => pendingRuns.delete(run));
-    pendingRuns.add(run);
+      .finally(() => lastRunsById.get(id) === run && lastRunsById.delete(id));
+    lastRunsById.set(id, run);
+    return run;
   }
 
-  return {
-    scheduleDelivery: (deliveryId) => trackRun(dispatchDelivery(dependencies, deliveryId)),
-    scheduleCourier: (courierId) => trackRun(dispatchCourier(dependencies, courierId)),
-    waitUntilIdle: () => Promise.all(pendingRuns),
+  const dispatcher = {
+    scheduleDelivery: (deliveryId) => scheduleRun(dispatchDelivery, deliveryId),
+    scheduleCourier: (courierId) => scheduleRun(dispatchCourier, courierId),
+    waitUntilIdle: () => Promise.all(lastRunsById.values()),
   };
+  return dispatcher;
 }

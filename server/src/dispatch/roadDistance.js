@@ -44,10 +44,22 @@ async function findNearest(point, candidates, measureBatch) {
   return nearest;
 }
 
-export function findNearestCourier(routingEngine, pickup, couriers) {
-  return findNearest(pickup, couriers, async (batch) =>
-    (await routingEngine.calculateMatrix(batch, [pickup])).flat(),
-  );
+/**
+ * Returns `findNearestCourier(couriers)` for `pickup`. It remembers the points that it has routed, so
+ * that searching again after a lost race costs little.
+ */
+export function createCourierSearch(routingEngine, pickup) {
+  const metersByPoint = new Map();
+  const getKey = ({ lat, lon }) => `${lat},${lon}`;
+
+  async function measureBatch(batch) {
+    const origins = batch.filter((courier) => !metersByPoint.has(getKey(courier)));
+    const matrix = origins.length > 0 ? await routingEngine.calculateMatrix(origins, [pickup]) : [];
+    matrix.forEach(([meters], index) => metersByPoint.set(getKey(origins[index]), meters));
+    return batch.map((courier) => metersByPoint.get(getKey(courier)));
+  }
+
+  return (couriers) => findNearest(pickup, couriers, measureBatch);
 }
 
 export function findNearestPickup(routingEngine, position, pickups) {

@@ -13,19 +13,19 @@ import {
   listCandidatePickups,
   listDueRetries,
 } from "./queries.js";
-import { findNearestCourier, findNearestPickup, findRoadRoute } from "./roadDistance.js";
+import { createCourierSearch, findNearestPickup, findRoadRoute } from "./roadDistance.js";
 
 // Concurrent dispatches can pick the same courier. Past this many lost races, the retry loop takes over.
 const MAX_DISPATCH_ATTEMPTS = 10;
 const RETRY_BATCH_SIZE = 20;
 
 /** Returns `{courierId, route}` of the nearest eligible courier, preferring those not yet asked. */
-async function selectCourier({ database, routingEngine, clock }, delivery) {
+async function selectCourier({ database, routingEngine, clock }, delivery, findNearestCourier) {
   const pickup = getPickupPoint(delivery);
   for (const isReoffer of [false, true]) {
     const search = { deliveryId: delivery.id, pickup, isReoffer, now: clock.now() };
     const candidates = await listCandidateCouriers(database, search);
-    const nearest = await findNearestCourier(routingEngine, pickup, candidates);
+    const nearest = await findNearestCourier(candidates);
     const route = nearest && (await findRoadRoute(routingEngine, nearest, pickup));
     if (route) return { courierId: nearest.courierId, route };
   }
@@ -56,17 +56,19 @@ function createOffer({ database, clock }, deliveryId, { courierId, route }) {
 
 /** Offers the delivery, if it is open, to the nearest eligible courier in range. */
 export async function dispatchDelivery(dependencies, deliveryId) {
-  for (let attempt = 0; attempt < MAX_DISPATCH_ATTEMPTS; attempt++) {
-    const delivery = await findDelivery(dependencies.database, deliveryId);
-    if (delivery.state !== "open") return;
-    const selection = await selectCourier(dependencies, delivery);
+  const { database, routingEngine } = dependencies;
+  let delivery = await findDelivery(database, deliveryId);
+  const findNearestCourier = createCourierSearch(routingEngine, getPickupPoint(delivery));
+  for (let attempt = 0; attempt < MAX_DISPATCH_ATTEMPTS && delivery.state === "open"; attempt++) {
+    const selection = await selectCourier(dependencies, delivery, findNearestCourier);
     if (!selection || (await createOffer(dependencies, deliveryId, selection))) return;
+    delivery = await findDelivery(database, deliveryId);
   }
 }
 
 /** Dispatches the open deliveries in the courier's range, nearest first, until they have an offer. */
 export async function dispatchCourier(dependencies, courierId) {
-  const { database, routingEngine, clock } = dependencies;
+  const { database, routingEngine, clock, dispatcher } = dependencies;
   const excludedIds = [];
   while (excludedIds.length < MAX_DISPATCH_ATTEMPTS) {
     const now = clock.now();
@@ -75,18 +77,17 @@ export async function dispatchCourier(dependencies, courierId) {
     const pickups = await listCandidatePickups(database, { courierId, position, excludedIds, now });
     const nearest = await findNearestPickup(routingEngine, position, pickups);
     if (!nearest) return;
-    await dispatchDelivery(dependencies, nearest.deliveryId);
+    await dispatcher.scheduleDelivery(nearest.deliveryId);
     excludedIds.push(nearest.deliveryId);
   }
 }
 
 /** Covers what no event triggers: a courier moving into range, a re-offer, a killed process. */
-export async function retryOpenDeliveries(dependencies) {
-  const { database, clock } = dependencies;
+export async function retryOpenDeliveries({ database, clock, dispatcher }) {
   const dueRetries = await listDueRetries(database, { now: clock.now(), limit: RETRY_BATCH_SIZE });
   for (const { deliveryId, retryCount, courierId } of dueRetries) {
     await updateDelivery(database, deliveryId, createRetrySchedule(clock.now(), retryCount + 1));
-    await dispatchCourier(dependencies, courierId); // A nearer pickup has priority for this courier.
-    await dispatchDelivery(dependencies, deliveryId);
+    await dispatcher.scheduleCourier(courierId); // A nearer pickup has priority for this courier.
+    await dispatcher.scheduleDelivery(deliveryId);
   }
 }
