@@ -94,7 +94,7 @@ export function DayList({
       refreshControl={
         <RefreshControl refreshing={isRefreshing} onRefresh={refresh} colors={[COLORS.brand]} />
       }
-      contentContainerStyle={{ padding: SPACING.screen, paddingBottom }}
+      contentContainerStyle={{ flexGrow: 1, padding: SPACING.screen, paddingBottom }}
     />
   );
 }

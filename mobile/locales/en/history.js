@@ -32,8 +32,8 @@ export default {
   },
   detail: {
     title: "Delivery",
-    delivered: "Delivery completed",
-    cancelled: "Delivery cancelled",
+    delivered: "Completed",
+    cancelled: "Cancelled",
     noEarning: "No earning",
     cancelledByCourier: "You reported this problem. A cancelled delivery is not paid.",
     cancelledByOperations: "If you had already delivered the parcel, contact support.",

@@ -25,7 +25,8 @@ export default {
   withdraw: {
     title: "Retirer",
     amount: "Montant en GNF",
-    limits: "Solde : {{balance}} · minimum\u00a0{{minimum}}",
+    balance: "Solde : {{balance}}",
+    minimum: "Minimum : {{minimum}}",
     all: "Tout retirer",
     amountRequired: "Entrez le montant à retirer.",
     amountInvalid: "Entrez un montant en chiffres, sans décimales. Exemple : 15\u00a0000.",
@@ -50,22 +51,22 @@ export default {
       title: "Un retrait est déjà en cours",
       message: "Vous pourrez en demander un autre dès qu’il sera traité.",
     },
-    amount: "Montant",
     close: "Retour au portefeuille",
     track: "Suivre le retrait",
   },
   steps: {
     requested: "Demande envoyée",
     processing: "Prise en charge par l’équipe",
-    queued: "Votre demande attend son tour",
+    queued: "Votre demande est dans la file d’attente",
     payout: "Paiement sur votre compte",
     expected: "En général dans la journée",
     paid: "Argent envoyé",
     failed: "Le paiement a échoué",
+    reversal: "Montant recrédité",
+    reversalDetail: "Vous pouvez le retirer à nouveau",
   },
   detail: {
     reference: "Référence du paiement",
-    reversed:
-      "Les {{amount}} sont revenus dans votre portefeuille. Vérifiez le numéro avant de réessayer.",
+    failureReason: "Motif de l’échec",
   },
 };

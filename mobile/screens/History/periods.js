@@ -12,9 +12,11 @@ export function createCustomPeriod(firstDate, secondDate) {
   return { name: "custom", from, to };
 }
 
-/** Returns the inclusive `{from, to}` dates of `period`. A quick period ends on the day of `now`. */
+/**
+ * Returns the inclusive `{from, to}` dates of `period`. A quick period has no `to`, so that a phone
+ * whose date is behind still shows the latest deliveries.
+ */
 export function getDateRange(period, now) {
   if (period.name === "custom") return { from: period.from, to: period.to };
-  const today = toConakryDate(now);
-  return { from: addDays(today, 1 - period.dayCount), to: today };
+  return { from: addDays(toConakryDate(now), 1 - period.dayCount) };
 }

@@ -8,13 +8,13 @@ function removeSeparators(text) {
   return text.replaceAll(GROUP_SEPARATOR, "");
 }
 
-/** Returns the index in `text` at which the edit that produced it from `previousText` ends. */
-function findEditEnd(previousText, text) {
+/** Returns the range of `text` that an edit of `previousText` inserted; empty for a deletion. */
+function findInsertedRange(previousText, text) {
   let startIndex = 0;
   while (startIndex < text.length && text[startIndex] === previousText[startIndex]) startIndex += 1;
   let endIndex = startIndex;
   while (!previousText.slice(startIndex).endsWith(text.slice(endIndex))) endIndex += 1;
-  return endIndex;
+  return { startIndex, endIndex };
 }
 
 /** Returns the first index of `text` that has exactly `digitCount` digits after it. */
@@ -36,21 +36,21 @@ export function parseAmountInput(text) {
  * other characters would turn "15000.50" into 1 500 050.
  */
 export function formatAmountEdit(previousText, editedText) {
-  const editEnd = findEditEnd(previousText, editedText);
-  const suffix = editedText.slice(editEnd);
-  let prefix = editedText.slice(0, editEnd);
+  const { startIndex, endIndex } = findInsertedRange(previousText, editedText);
+  const suffix = editedText.slice(endIndex);
+  let prefix = editedText.slice(0, endIndex);
   // A deleted separator would reappear, so the digit before it is deleted too.
   if (previousText === prefix + GROUP_SEPARATOR + suffix) prefix = prefix.slice(0, -1);
 
   const text = prefix + suffix;
   const amountGnf = parseAmountInput(text);
-  const isPaste = editEnd > 1 && !previousText.startsWith(editedText.slice(0, editEnd - 1));
+  const isPaste = endIndex - startIndex > 1;
   // A keystroke can leave an unfinished amount: "1.250" before ".000", or "0 000" before a first digit.
   const isComplete = isPaste || DIGITS_WITHOUT_LEADING_ZERO.test(removeSeparators(text));
   if (amountGnf === null || !isComplete) return { text, caretIndex: prefix.length };
 
   const formattedText = formatAmount(amountGnf);
-  const caretIndex = findCaretIndex(formattedText, isPaste ? 0 : removeSeparators(suffix).length);
+  const caretIndex = findCaretIndex(formattedText, removeSeparators(suffix).length);
   return { text: formattedText, caretIndex };
 }
 

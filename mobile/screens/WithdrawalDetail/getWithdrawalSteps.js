@@ -1,28 +1,28 @@
-/** Returns the Timeline steps of `withdrawal`: the request, its processing and the payout. */
-export function getWithdrawalSteps(withdrawal, t, formatDateTime) {
-  const { state, createdAt, claimedAt, settledAt, failureReason } = withdrawal;
-
+/** Returns the Timeline steps of `withdrawal`, from its request to its payment or reversal. */
+export function getWithdrawalSteps({ state, createdAt, claimedAt, settledAt }, t, formatDateTime) {
   function createStep(name, stepState, detail) {
     return { title: t(`wallet.steps.${name}`), state: stepState, detail };
   }
 
-  function getProcessingStep() {
-    if (state === "requested") return createStep("processing", "current", t("wallet.steps.queued"));
-    return createStep("processing", "done", claimedAt && formatDateTime(claimedAt));
+  const requestStep = createStep("requested", "done", formatDateTime(createdAt));
+  if (state === "requested") {
+    return [
+      requestStep,
+      createStep("processing", "current", t("wallet.steps.queued")),
+      createStep("payout", "upcoming", t("wallet.steps.expected")),
+    ];
   }
 
-  function getPayoutStep() {
-    if (state === "paid") return createStep("paid", "done", formatDateTime(settledAt));
-    if (state === "failed") {
-      return createStep("failed", "failed", `${formatDateTime(settledAt)}\n${failureReason}`);
-    }
-    const stepState = state === "processing" ? "current" : "upcoming";
-    return createStep("payout", stepState, t("wallet.steps.expected"));
+  const earlierSteps = [requestStep, createStep("processing", "done", formatDateTime(claimedAt))];
+  if (state === "processing") {
+    return [...earlierSteps, createStep("payout", "current", t("wallet.steps.expected"))];
   }
-
+  if (state === "paid") {
+    return [...earlierSteps, createStep("paid", "done", formatDateTime(settledAt))];
+  }
   return [
-    createStep("requested", "done", formatDateTime(createdAt)),
-    getProcessingStep(),
-    getPayoutStep(),
+    ...earlierSteps,
+    createStep("failed", "failed", formatDateTime(settledAt)),
+    createStep("reversal", "done", t("wallet.steps.reversalDetail")),
   ];
 }

@@ -1,4 +1,3 @@
-import { formatGnf } from "@kolikry/domain";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Amount } from "../../components/Amount.js";
@@ -49,10 +48,9 @@ export function WithdrawalDetailScreen({ navigation, route }) {
       <ErrorNotice error={query.error} tone="warning" />
       {withdrawal.state === "failed" && (
         <Notice
-          tone="brand"
-          icon="arrow-u-left-top"
-          title={t("wallet.types.reversal")}
-          message={t("wallet.detail.reversed", { amount: formatGnf(withdrawal.amountGnf) })}
+          tone="danger"
+          title={t("wallet.detail.failureReason")}
+          message={withdrawal.failureReason}
         />
       )}
       <Card>

@@ -9,7 +9,8 @@ import { DateField } from "../../../components/DateField.js";
 export function DateRangeSheet({ isVisible, initialRange, onApply, onClose }) {
   const { t } = useTranslation();
   const [pickedDates, setPickedDates] = useState({});
-  const range = { ...initialRange, ...pickedDates };
+  const today = toConakryDate(Date.now());
+  const range = { to: today, ...initialRange, ...pickedDates };
 
   return (
     <BottomSheet
@@ -25,7 +26,7 @@ export function DateRangeSheet({ isVisible, initialRange, onApply, onClose }) {
           key={bound}
           label={t(`history.range.${bound}`)}
           value={range[bound]}
-          maximumDate={toConakryDate(Date.now())}
+          maximumDate={today}
           onChange={(date) => setPickedDates({ ...pickedDates, [bound]: date })}
         />
       ))}

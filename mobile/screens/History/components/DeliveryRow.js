@@ -20,6 +20,7 @@ export const DeliveryRow = memo(function DeliveryRow({ delivery }) {
         icon="close"
         tone="danger"
         title={delivery.merchantName}
+        maxTitleLineCount={2}
         subtitle={`${time} · ${t(`delivery.reasons.${delivery.cancelReason}`)}`}
         trailing={<Badge label={t("history.cancelled")} tone="danger" />}
         onPress={openDetail}
@@ -31,6 +32,7 @@ export const DeliveryRow = memo(function DeliveryRow({ delivery }) {
       icon="check"
       tone="success"
       title={delivery.merchantName}
+      maxTitleLineCount={2}
       subtitle={`${time} · ${formatDistance(delivery.tripMeters)}`}
       trailing={<Amount amountGnf={delivery.earningGnf} hasCurrency={false} />}
       onPress={openDetail}

@@ -1,6 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions } from "react-native";
 import { EmptyState } from "../../../components/EmptyState.js";
 import { ErrorState } from "../../../components/ErrorState.js";
 import { SkeletonRows } from "../../../components/SkeletonRows.js";
@@ -10,12 +9,9 @@ import { ROUTES } from "../../../constants/routes.js";
 export function HistoryPlaceholder({ history, period, onPickDates }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  // FlashList does not stretch its empty component, so this height centres the message.
-  const style = { minHeight: useWindowDimensions().height * 0.55 };
 
   if (history.isPending) return <SkeletonRows rowCount={6} />;
-  if (history.error)
-    return <ErrorState error={history.error} onRetry={history.refetch} style={style} />;
+  if (history.error) return <ErrorState error={history.error} onRetry={history.refetch} />;
   if (period.name === "custom") {
     return (
       <EmptyState
@@ -24,7 +20,6 @@ export function HistoryPlaceholder({ history, period, onPickDates }) {
         message={t("history.noMatch.message")}
         actionLabel={t("history.noMatch.action")}
         onAction={onPickDates}
-        style={style}
       />
     );
   }
@@ -35,7 +30,6 @@ export function HistoryPlaceholder({ history, period, onPickDates }) {
       message={t("history.empty.message")}
       actionLabel={t("history.goHome")}
       onAction={() => navigation.navigate(ROUTES.home)}
-      style={style}
     />
   );
 }

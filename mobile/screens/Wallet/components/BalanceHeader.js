@@ -16,9 +16,11 @@ function LastUpdatedLabel() {
   const { isCached, updatedAtMs } = useWalletFreshness();
 
   if (!isCached) return null;
+  // "Today" and "Yesterday" lose their capital inside the sentence.
+  const time = formatDateTime(updatedAtMs).replace(/^./, (letter) => letter.toLowerCase());
   return (
     <AppText variant="caption" color={COLORS.warning}>
-      {t("wallet.lastUpdated", { time: formatDateTime(updatedAtMs) })}
+      {t("wallet.lastUpdated", { time })}
     </AppText>
   );
 }

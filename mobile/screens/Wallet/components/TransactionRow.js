@@ -42,6 +42,7 @@ export const TransactionRow = memo(function TransactionRow({ transaction }) {
   return (
     <ListRow
       {...rowProps}
+      maxTitleLineCount={2}
       subtitle={`${detail} · ${formatTime(transaction.createdAt)}`}
       onPress={openDetail}
       trailing={

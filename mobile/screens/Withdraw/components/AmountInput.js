@@ -7,12 +7,15 @@ import { formatAmountEdit } from "../amountInput.js";
 
 const PLACEHOLDER = "0";
 const CURRENCY_WIDTH = 62;
+// A longer text fits a 320 dp screen only at its unscaled size.
+const MAX_SCALED_TEXT_LENGTH = "999 999".length;
 
 /** A large centred amount that is formatted while typing, followed by the currency. */
 export function AmountInput({ value, onChangeText, ref }) {
   const { t } = useTranslation();
   // Controlled only from an edit until the caret has moved: formatting would displace the caret.
   const [selection, setSelection] = useState();
+  const maxFontScale = value.length > MAX_SCALED_TEXT_LENGTH ? 1 : MAX_LARGE_TEXT_SCALE;
 
   function handleChangeText(editedText) {
     const { text, caretIndex } = formatAmountEdit(value, editedText);
@@ -24,7 +27,12 @@ export function AmountInput({ value, onChangeText, ref }) {
     <View>
       {/* A transparent copy of the text positions the currency, so the input keeps its full width. */}
       <View aria-hidden style={[StyleSheet.absoluteFill, styles.currencyRow]}>
-        <AppText variant="amount" numberOfLines={1} style={styles.textCopy}>
+        <AppText
+          variant="amount"
+          numberOfLines={1}
+          maxFontSizeMultiplier={maxFontScale}
+          style={styles.textCopy}
+        >
           {value || PLACEHOLDER}
         </AppText>
         <AppText variant="unitLarge" color={COLORS.textOnDark} style={styles.currency}>
@@ -39,9 +47,10 @@ export function AmountInput({ value, onChangeText, ref }) {
         placeholder={PLACEHOLDER}
         placeholderTextColor={COLORS.textMutedOnDark}
         selectionColor={COLORS.brand}
+        autoFocus
         keyboardType="number-pad"
         returnKeyType="done"
-        maxFontSizeMultiplier={MAX_LARGE_TEXT_SCALE}
+        maxFontSizeMultiplier={maxFontScale}
         onChangeText={handleChangeText}
         onSelectionChange={() => setSelection(undefined)}
         style={styles.input}
@@ -51,7 +60,12 @@ export function AmountInput({ value, onChangeText, ref }) {
 }
 
 const styles = StyleSheet.create({
-  currencyRow: { flexDirection: "row", alignItems: "center", justifyContent: "center" },
+  currencyRow: {
+    pointerEvents: "none",
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+  },
   textCopy: { flexShrink: 1, opacity: 0 },
   currency: { width: CURRENCY_WIDTH, paddingTop: SPACING.row, paddingLeft: SPACING.sm },
   input: {

@@ -46,9 +46,14 @@ export function AmountPanel({ control, balanceGnf }) {
     <View style={styles.panel}>
       <View>
         <AmountInput ref={field.ref} value={field.value} onChangeText={field.onChange} />
-        <AppText variant="secondary" color={COLORS.textMutedOnDark} align="center">
-          {t("wallet.withdraw.limits", { balance: formatGnf(balanceGnf), minimum })}
-        </AppText>
+        <View accessible style={styles.limits}>
+          <AppText variant="secondaryStrong" color={COLORS.textOnDark}>
+            {t("wallet.withdraw.balance", { balance: formatGnf(balanceGnf) })}
+          </AppText>
+          <AppText variant="secondary" color={COLORS.textMutedOnDark}>
+            {t("wallet.withdraw.minimum", { minimum })}
+          </AppText>
+        </View>
       </View>
       {fieldState.error && (
         <Notice tone="danger" message={t(fieldState.error.message, { minimum })} />
@@ -77,5 +82,11 @@ const styles = StyleSheet.create({
     paddingTop: OVERSCROLL_HEIGHT,
     borderRadius: RADII.header,
     backgroundColor: COLORS.header,
+  },
+  limits: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "center",
+    columnGap: SPACING.md,
   },
 });

@@ -1,14 +1,14 @@
-import { formatGnf } from "@kolikry/domain";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
+import { Amount } from "../../../components/Amount.js";
 import { Button } from "../../../components/Button.js";
 import { Header } from "../../../components/Header.js";
-import { KeyValueRow } from "../../../components/KeyValueRow.js";
 import { PayoutAccountCard } from "../../../components/PayoutAccountCard.js";
 import { Screen } from "../../../components/Screen.js";
 import { StatusMessage } from "../../../components/StatusMessage.js";
 import { ROUTES } from "../../../constants/routes.js";
+import { COLORS } from "../../../constants/theme.js";
 
 const VARIANTS = {
   sent: { icon: "check-bold", tone: "success" },
@@ -22,7 +22,16 @@ export function WithdrawalReceipt({ variant, withdrawal }) {
 
   return (
     <Screen
-      header={<Header title={t("wallet.withdraw.title")} onBack={navigation.goBack} />}
+      header={
+        <Header title={t("wallet.types.withdrawal")} onBack={navigation.goBack}>
+          <Amount
+            amountGnf={withdrawal.amountGnf}
+            variant="amount"
+            color={COLORS.textOnDark}
+            align="center"
+          />
+        </Header>
+      }
       footer={
         <>
           <Button label={t("wallet.receipt.close")} variant="dark" onPress={navigation.goBack} />
@@ -38,14 +47,12 @@ export function WithdrawalReceipt({ variant, withdrawal }) {
     >
       <StatusMessage
         {...VARIANTS[variant]}
-        iconSize={72}
+        iconSize={64}
         title={t(`wallet.receipt.${variant}.title`)}
         message={t(`wallet.receipt.${variant}.message`)}
         style={styles.message}
       />
-      <PayoutAccountCard withdrawal={withdrawal}>
-        <KeyValueRow label={t("wallet.receipt.amount")} value={formatGnf(withdrawal.amountGnf)} />
-      </PayoutAccountCard>
+      <PayoutAccountCard withdrawal={withdrawal} />
     </Screen>
   );
 }
