@@ -1,10 +1,12 @@
 import assert from "node:assert/strict";
 import { afterEach, test } from "node:test";
 import { unlockStaleJobs } from "@kolikry/server/src/platform/jobs.js";
+import { enqueueVerdictSms } from "@kolikry/server/src/sms/service.js";
+import { createCourier } from "@kolikry/server/test/support/courierFixtures.js";
 import { waitUntil } from "@kolikry/server/test/support/waitUntil.js";
 import sql from "sql-template-tag";
 import { terminateDatabaseConnections } from "../support/cluster.js";
-import { approveNewCourier, countSms } from "../support/clusterFixtures.js";
+import { countSms } from "../support/clusterFixtures.js";
 import { setUpCluster } from "../support/setUpCluster.js";
 
 // The gateway answers only when a test tells it to, so a job keeps running until then.
@@ -21,8 +23,14 @@ function answerGatewayRequests(status) {
 
 afterEach(() => answerGatewayRequests(202));
 
+async function enqueueSmsToNewCourier() {
+  const courier = await createCourier(cluster);
+  await enqueueVerdictSms(cluster.database, courier.id, "approved");
+  return courier;
+}
+
 async function startSmsJob() {
-  const courier = await approveNewCourier(cluster);
+  const courier = await enqueueSmsToNewCourier();
   await waitUntil(() => countSms(cluster, courier.phone) > 0);
   return courier;
 }
@@ -48,7 +56,7 @@ for (const [outcome, gatewayStatus] of Object.entries({ success: 202, failure: 5
 
     await endJobWithCutConnection(gatewayStatus);
 
-    const courier = await approveNewCourier(cluster);
+    const courier = await enqueueSmsToNewCourier();
     assert.equal(await waitUntil(() => countSms(cluster, courier.phone)), 1);
   });
 }

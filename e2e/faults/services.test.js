@@ -5,14 +5,18 @@ import {
   expectRefusal,
   expectSuccess,
 } from "@kolikry/server/test/support/apiClient.js";
-import { generatePhoneNumber } from "@kolikry/server/test/support/courierFixtures.js";
+import {
+  createCourier,
+  generatePhoneNumber,
+} from "@kolikry/server/test/support/courierFixtures.js";
 import { acceptCurrentOffer } from "@kolikry/server/test/support/deliveryFixtures.js";
+import { reviewApplication } from "@kolikry/server/test/support/operationsFixtures.js";
 import { KALOUM } from "@kolikry/server/test/support/places.js";
 import { createReviewer } from "@kolikry/server/test/support/reviewerFixtures.js";
 import { waitUntil } from "@kolikry/server/test/support/waitUntil.js";
 import { connectWebhook } from "@kolikry/server/test/support/webhookReceiver.js";
 import sql from "sql-template-tag";
-import { approveNewCourier, countSms, offerDelivery } from "../support/clusterFixtures.js";
+import { countSms, offerDelivery } from "../support/clusterFixtures.js";
 import { setUpCluster } from "../support/setUpCluster.js";
 
 const cluster = await setUpCluster();
@@ -39,8 +43,9 @@ test("a code refused while the SMS gateway is down can be requested once it is b
 });
 
 test("a verdict given while the SMS gateway is down is sent once it is back", async () => {
+  const courier = await createCourier(cluster, { status: "pending" });
   await smsGateway.proxy.stop();
-  const courier = await approveNewCourier(cluster);
+  await reviewApplication(cluster, courier.id);
   await waitForFailedAttempt("send_verdict_sms");
 
   await smsGateway.proxy.start();

@@ -40,13 +40,11 @@ async function runBatches(cluster, workload) {
   const isComplete = () =>
     statistics.writeCount >= Number(minimums.writes) &&
     faultCounts.killCount >= Number(minimums.kills);
-  const seeds = fc.sample(fc.noBias(fc.infiniteStream(fc.integer())), {
-    seed: SEED,
-    numRuns: 1,
-  })[0];
+  const seedStreamArbitrary = fc.noBias(fc.infiniteStream(fc.integer()));
+  const [batchSeeds] = fc.sample(seedStreamArbitrary, { seed: SEED, numRuns: 1 });
 
   for (let batchIndex = 0; !isComplete(); batchIndex++) {
-    const sampling = { seed: seeds.next().value, numRuns: 1 };
+    const sampling = { seed: batchSeeds.next().value, numRuns: 1 };
     const [operations] = fc.sample(createBatchArbitrary(TRAFFIC), sampling);
     const injectFault = batchIndex % 2 === 0 ? killAndRestartProcess : cutConnections;
     await workload.runOperationsWithFault(operations, () => injectFault(cluster));

@@ -9,7 +9,6 @@ import {
   createMerchant,
   getOffer,
 } from "@kolikry/server/test/support/deliveryFixtures.js";
-import { reviewApplication } from "@kolikry/server/test/support/operationsFixtures.js";
 import { waitUntil } from "@kolikry/server/test/support/waitUntil.js";
 import { listRunningUrls } from "./clusterProcess.js";
 
@@ -53,13 +52,6 @@ export async function runDuringDatabaseOutage(cluster, callback) {
     await cluster.databaseProxy.start();
     await waitForHealthStatus(cluster, 200);
   }
-}
-
-/** Approves a new application, which enqueues its verdict SMS. Returns the courier. */
-export async function approveNewCourier(cluster) {
-  const courier = await createCourier(cluster, { status: "pending" });
-  await reviewApplication(cluster, courier.id);
-  return courier;
 }
 
 export function countSms({ smsGateway }, phone) {

@@ -78,8 +78,13 @@ export async function createWorkload(target, { courierCount }) {
     if (response?.wasRetried) statistics.retriedWriteCount++;
   }
 
-  function runOperations(operations) {
-    return limitConcurrency.map(operations, runOperation);
+  async function runOperations(operations) {
+    try {
+      await limitConcurrency.map(operations, runOperation);
+    } catch (error) {
+      limitConcurrency.clearQueue();
+      throw error;
+    }
   }
 
   /** Calls `injectFault` when half of `operations` have started, so that it hits open requests. */
