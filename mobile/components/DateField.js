@@ -7,9 +7,8 @@ import { useDeviceComponents } from "../hooks/useDeviceComponents.js";
 import { useFormatters } from "../hooks/useFormatters.js";
 import { AppText } from "./AppText.js";
 import { Button } from "./Button.js";
-import { Field } from "./Field.js";
 import { FieldPill } from "./FieldPill.js";
-import { Icon } from "./Icon.js";
+import { PickerField } from "./PickerField.js";
 import { Touchable } from "./Touchable.js";
 
 /** `value`, `minimumDate`, `maximumDate` and the argument of `onChange` are YYYY-MM-DD dates. */
@@ -18,10 +17,9 @@ export function DateField({
   value,
   onChange,
   error,
-  hint,
   minimumDate,
   maximumDate,
-  style,
+  ...fieldProps
 }) {
   const { t, i18n } = useTranslation();
   const { formatDate } = useFormatters();
@@ -43,7 +41,7 @@ export function DateField({
   }
 
   return (
-    <Field label={label} error={error} hint={hint} style={style}>
+    <PickerField label={label} error={error} {...fieldProps}>
       <Touchable
         accessibilityLabel={label}
         aria-valuetext={text}
@@ -58,7 +56,6 @@ export function DateField({
           >
             {text}
           </AppText>
-          <Icon name={isPicking ? "chevron-up" : "chevron-down"} color={COLORS.placeholder} />
         </FieldPill>
       </Touchable>
       {isPicking && (
@@ -79,7 +76,7 @@ export function DateField({
           onPress={() => confirmDate(pickerDate)}
         />
       )}
-    </Field>
+    </PickerField>
   );
 }
 

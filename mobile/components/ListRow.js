@@ -10,6 +10,7 @@ export function ListRow({
   tone,
   title,
   titleColor,
+  maxTitleLineCount,
   subtitle,
   trailing,
   hasChevron = false,
@@ -22,7 +23,7 @@ export function ListRow({
     <Container accessible style={[styles.row, style]} {...containerProps}>
       {icon && <IconTile icon={icon} tone={tone} />}
       <View style={styles.text}>
-        <AppText variant="bodyStrong" color={titleColor}>
+        <AppText variant="bodyStrong" color={titleColor} numberOfLines={maxTitleLineCount}>
           {title}
         </AppText>
         {subtitle && (

@@ -1,14 +1,14 @@
 import { StyleSheet, View } from "react-native";
 import { COLORS, RADII, SPACING } from "../constants/theme.js";
 import { AppText } from "./AppText.js";
-import { Field } from "./Field.js";
 import { Icon } from "./Icon.js";
+import { PickerField } from "./PickerField.js";
 import { Touchable } from "./Touchable.js";
 
 /** A row of radio tiles. `options` are `{value, label, icon, iconColor}`. */
-export function OptionPicker({ label, options, value, onChange, error, style }) {
+export function OptionPicker({ label, options, value, onChange, error, ...fieldProps }) {
   return (
-    <Field label={label} error={error} style={style}>
+    <PickerField label={label} error={error} {...fieldProps}>
       <View accessibilityRole="radiogroup" accessibilityLabel={label} style={styles.options}>
         {options.map((option) => (
           <Touchable
@@ -29,7 +29,7 @@ export function OptionPicker({ label, options, value, onChange, error, style }) 
           </Touchable>
         ))}
       </View>
-    </Field>
+    </PickerField>
   );
 }
 

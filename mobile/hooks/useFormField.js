@@ -15,6 +15,6 @@ export function useFormField({ control, name, rules, messageValues }) {
   return {
     value,
     inputProps: { value, error, onChangeText: onChange, onBlur, ref },
-    pickerProps: { value, error, onChange },
+    pickerProps: { value, error, onChange, ref },
   };
 }

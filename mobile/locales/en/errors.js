@@ -13,7 +13,7 @@ export default {
   resend_too_soon: "A code was just sent. You can ask for another in {{delay}}.",
   sms_unavailable: "We could not send the SMS. Try again.",
   invalid_code: "Wrong code. Check the SMS and try again.",
-  invalid_code_zero: "Wrong code, and no attempts are left. Ask for a new code.",
+  invalid_code_zero: "$t(errors.too_many_attempts)",
   invalid_code_one: "Wrong code. {{count}} attempt left.",
   invalid_code_other: "Wrong code. {{count}} attempts left.",
   code_expired: "This code has expired. Ask for a new one.",

@@ -29,7 +29,7 @@ export default {
     title: "Has something changed?",
     licence: "I renewed my licence",
     vehicle: "I changed my vehicle",
-    detail: "Send a photo by e-mail",
+    detail: "Write to support",
   },
   mobileMoney: {
     title: "Mobile Money",

@@ -12,7 +12,7 @@ export default {
   slotAction: "{{title}} : {{action}}",
   replace: "Remplacer",
   uploading: "Envoi… {{percent}} %",
-  failed: "Non envoyée",
+  failed: "Échec",
   missing_one: "Photo à fournir : {{titles}}.",
   missing_other: "Photos à fournir : {{titles}}.",
   stillUploading: "Attendez la fin de l’envoi de vos photos.",

@@ -29,7 +29,7 @@ export default {
     title: "Un changement ?",
     licence: "J’ai renouvelé mon permis",
     vehicle: "J’ai changé de véhicule",
-    detail: "Envoyer une photo par e-mail",
+    detail: "Écrire à l’assistance",
   },
   mobileMoney: {
     title: "Mobile Money",

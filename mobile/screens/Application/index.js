@@ -54,6 +54,7 @@ export function ApplicationScreen({ navigation }) {
       )}
       {stepName === "documents" && (
         <DocumentsStep
+          documents={courier.documents}
           vehicleType={form.getValues("vehicleType")}
           isSubmitting={isSubmitting}
           submitError={submitError}

@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { Button } from "../../components/Button.js";
 import { Header } from "../../components/Header.js";
 import { IconButton } from "../../components/IconButton.js";
@@ -56,21 +57,24 @@ export function ApplicationStatusScreen({ navigation }) {
         />
       }
       footer={
-        <>
-          <Button
-            label={t(`applicationStatus.${courier.status}.action`)}
-            variant={buttonVariant}
-            onPress={isRejected ? openApplication : openHome}
-          />
-          <Button
-            label={t("common.contactSupport")}
-            variant="text"
-            onPress={() => contactSupport({ subject: t("applicationStatus.title") })}
-          />
-        </>
+        <Button
+          label={t(`applicationStatus.${courier.status}.action`)}
+          variant={buttonVariant}
+          onPress={isRejected ? openApplication : openHome}
+        />
       }
     >
       <Content courier={courier} />
+      <Button
+        label={t("common.contactSupport")}
+        variant="text"
+        style={styles.supportButton}
+        onPress={() => contactSupport({ subject: t("applicationStatus.title") })}
+      />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  supportButton: { marginTop: "auto" },
+});

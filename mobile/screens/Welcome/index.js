@@ -69,7 +69,13 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.md,
   },
   brandName: { flex: 1 },
-  hero: { flexGrow: 1, justifyContent: "center", gap: SPACING.panel, padding: SPACING.panel },
+  hero: {
+    flexGrow: 1,
+    justifyContent: "center",
+    gap: SPACING.panel,
+    paddingHorizontal: SPACING.panel,
+    paddingVertical: SPACING.md,
+  },
   // The negative margin hides a rounding seam between the two white surfaces.
   footer: {
     marginTop: -1,

@@ -1,5 +1,6 @@
 import { addDays, DAY_MS, DOCUMENT_KINDS, MAX_NAME_LENGTH, toConakryDate } from "@kolikry/domain";
 import { fireEvent, screen } from "@testing-library/react-native";
+import { Keyboard } from "react-native";
 import { buildCourier, buildDocument, buildDraftCourier } from "../support/fixtures.js";
 import { renderApp } from "../support/renderApp.js";
 import {
@@ -76,6 +77,14 @@ describe("the form", () => {
     await renderStep(2);
     await enterText("Mobile Money number", "622");
     expect(screen.queryByRole("alert")).toBeNull();
+  });
+
+  test("a missing date closes the keyboard, which could hide its error", async () => {
+    await renderStep(2, { licenceExpiry: null });
+    const dismissKeyboard = jest.spyOn(Keyboard, "dismiss");
+    await pressButton("Continue");
+    expect(screen.getByText("Choose the date on your licence.")).toBeOnTheScreen();
+    expect(dismissKeyboard).toHaveBeenCalled();
   });
 
   test("a past expiry date blocks the application", async () => {

@@ -72,10 +72,10 @@ describe("a rejected application", () => {
     expect(screen.getByText("Remove the helmet.")).toBeOnTheScreen();
   });
 
-  test("flags only the refused document", async () => {
+  test("flags only the refused document, at the top", async () => {
     await renderApp({ courier: REJECTED_COURIER });
     const verdicts = screen.getAllByText(/^(Accepted|Refused)$/).map(({ props }) => props.children);
-    expect(verdicts).toEqual(["Accepted", "Accepted", "Refused"]);
+    expect(verdicts).toEqual(["Refused", "Accepted", "Accepted"]);
   });
 
   test("is pending again after only the refused photo is replaced", async () => {

@@ -1,4 +1,3 @@
-import { DOCUMENT_KINDS } from "@kolikry/domain";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { AppText } from "../../../components/AppText.js";
@@ -8,18 +7,20 @@ import { OnboardingCard } from "../../../components/OnboardingCard.js";
 import { COLORS } from "../../../constants/theme.js";
 import { useDocumentUpload } from "../../../hooks/useDocumentUpload.js";
 import { describeError } from "../../../utils/describeError.js";
-import { getDocumentKey } from "../../../utils/documents.js";
+import { getDocumentKey, sortDocumentKinds } from "../../../utils/documents.js";
 import { DocumentSlot } from "./DocumentSlot.js";
 
-export function DocumentsStep({ vehicleType, isSubmitting, submitError, onSubmit }) {
+export function DocumentsStep({ documents, vehicleType, isSubmitting, submitError, onSubmit }) {
   const { t } = useTranslation();
   const [hasTriedToSubmit, setHasTriedToSubmit] = useState(false);
+  // Sorted once, so that a slot does not move when its photo is replaced.
+  const [kinds] = useState(() => sortDocumentKinds(documents));
   const uploads = {
     id_card: useDocumentUpload("id_card"),
     vehicle_doc: useDocumentUpload("vehicle_doc"),
     selfie: useDocumentUpload("selfie"),
   };
-  const slots = DOCUMENT_KINDS.map((kind) => {
+  const slots = kinds.map((kind) => {
     const key = getDocumentKey(kind, vehicleType);
     return { kind, title: t(`${key}.title`), hint: t(`${key}.hint`), upload: uploads[kind] };
   });

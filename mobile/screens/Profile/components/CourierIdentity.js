@@ -8,6 +8,8 @@ import { COURIER_STATUS_TONES } from "../../../constants/statusTones.js";
 import { COLORS, SPACING } from "../../../constants/theme.js";
 
 const AVATAR_SIZE = 68;
+// A longer name needs more than two lines as a heading on a 320 dp screen.
+const MAX_HEADING_LENGTH = 30;
 
 /** Returns the initials of the first and last words of `fullName`. */
 function getInitials(fullName) {
@@ -32,7 +34,11 @@ export function CourierIdentity({ courier }) {
       </View>
       <View accessible style={styles.text}>
         {fullName && (
-          <AppText variant="heading" color={COLORS.textOnDark} numberOfLines={2}>
+          <AppText
+            variant={fullName.length > MAX_HEADING_LENGTH ? "bodyBold" : "heading"}
+            color={COLORS.textOnDark}
+            numberOfLines={3}
+          >
             {fullName}
           </AppText>
         )}

@@ -4,10 +4,10 @@ import { useTranslation } from "react-i18next";
 import { ROUTES } from "../../../constants/routes.js";
 import { useConfirm } from "../../../context/ConfirmContext.js";
 import { useContactSupport } from "../../../context/SupportContext.js";
+import { useAccountRequest } from "../../../hooks/useAccountRequest.js";
 import { useDeleteAccount } from "../../../hooks/useDeleteAccount.js";
 import { useWallet } from "../../../hooks/useWallet.js";
 import { showToast } from "../../../utils/toast.js";
-import { useRetriableRequest } from "./useRetriableRequest.js";
 
 /** Returns "small_balance", "balance_nonzero", "open_withdrawal", or null if `wallet` is settled. */
 function getWalletRefusal({ balanceGnf, openWithdrawal }) {
@@ -26,7 +26,7 @@ export function useDeletionPrompt() {
   const contactSupport = useContactSupport();
   const wallet = useWallet().data;
   const mutation = useDeleteAccount();
-  const deleteAccount = useRetriableRequest(mutation, t("profile.deletion.failed"));
+  const deleteAccount = useAccountRequest(mutation, t("profile.deletion.failed"));
 
   async function explainRefusal(refusal) {
     const key = `profile.deletion.refusals.${refusal}`;

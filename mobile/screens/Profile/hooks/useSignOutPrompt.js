@@ -1,13 +1,13 @@
 import { useTranslation } from "react-i18next";
 import { useConfirm } from "../../../context/ConfirmContext.js";
+import { useAccountRequest } from "../../../hooks/useAccountRequest.js";
 import { useSignOut } from "../../../hooks/useSignOut.js";
-import { useRetriableRequest } from "./useRetriableRequest.js";
 
 export function useSignOutPrompt() {
   const { t } = useTranslation(undefined, { keyPrefix: "profile.signOut" });
   const confirm = useConfirm();
   const mutation = useSignOut();
-  const signOut = useRetriableRequest(mutation, t("failed"));
+  const signOut = useAccountRequest(mutation, t("failed"));
 
   async function promptSignOut() {
     const isConfirmed = await confirm({

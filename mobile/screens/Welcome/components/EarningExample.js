@@ -33,6 +33,7 @@ export function EarningExample() {
 
 const styles = StyleSheet.create({
   card: {
+    marginBottom: SPACING.xs,
     paddingVertical: SPACING.md,
     borderRadius: RADII.card,
     backgroundColor: COLORS.surface,

@@ -1,14 +1,13 @@
 import { useTranslation } from "react-i18next";
-import { useConfirm } from "../../../context/ConfirmContext.js";
-import { describeError } from "../../../utils/describeError.js";
-
-const RETRIABLE_CODES = ["network_error", "timeout", "internal_error", "service_unavailable"];
+import { useConfirm } from "../context/ConfirmContext.js";
+import { isTransientError } from "../services/errors.js";
+import { describeError } from "../utils/describeError.js";
 
 /**
- * Returns `sendRequest()`, which runs `mutation` and resolves to true on success. A failure opens
- * a dialog titled `failureTitle`, with a retry button when the cause is transient.
+ * Returns `sendRequest()`, which runs a sign-out or deletion `mutation` and resolves to true on
+ * success. A failure opens a dialog titled `failureTitle`, with a retry if the cause is transient.
  */
-export function useRetriableRequest(mutation, failureTitle) {
+export function useAccountRequest(mutation, failureTitle) {
   const { t } = useTranslation();
   const confirm = useConfirm();
 
@@ -24,7 +23,7 @@ export function useRetriableRequest(mutation, failureTitle) {
         // The profile is unreachable during a delivery, so this refusal means that steps are queued.
         message:
           error.code === "delivery_active" ? t("profile.deliveryNotSent") : describeError(error, t),
-        confirmLabel: RETRIABLE_CODES.includes(error.code) && t("common.retry"),
+        confirmLabel: isTransientError(error) && t("common.retry"),
         cancelLabel: t("common.close"),
       });
       return shouldRetry && sendRequest();
