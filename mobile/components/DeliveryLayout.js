@@ -2,6 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { MAP_EDGE_PADDING } from "../constants/map.js";
 import { COLORS, RADII, SHADOWS, SPACING } from "../constants/theme.js";
 import { usePosition } from "../hooks/usePosition.js";
 import { AppText } from "./AppText.js";
@@ -10,6 +11,8 @@ import { DeliveryMap } from "./DeliveryMap.js";
 import { IconButton } from "./IconButton.js";
 import { PanelScrollView } from "./PanelScrollView.js";
 import { ScreenStatusBar } from "./ScreenStatusBar.js";
+
+const MIN_VISIBLE_MAP_HEIGHT = 2 * MAP_EDGE_PADDING + SPACING.xs;
 
 /** A component of its own, so that a position update re-renders only the map. */
 function LiveMap({ delivery, leg, topPadding }) {
@@ -82,7 +85,11 @@ export function DeliveryLayout({ delivery, leg, title, subtitle, trailing, foote
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   // Extends behind the panel's rounded corners.
-  mapArea: { flexGrow: 1, marginBottom: -RADII.sheet, paddingBottom: RADII.sheet + SPACING.md },
+  mapArea: {
+    flexGrow: 1,
+    marginBottom: -RADII.sheet,
+    paddingBottom: RADII.sheet + MIN_VISIBLE_MAP_HEIGHT,
+  },
   bar: {
     flexDirection: "row",
     alignItems: "center",

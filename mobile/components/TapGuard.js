@@ -2,7 +2,7 @@ import { useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 // Longer than a double tap, and shorter than it takes to read a new button.
-export const TAP_GUARD_DELAY_MS = 600;
+const TAP_GUARD_DELAY_MS = 600;
 
 /**
  * Blocks touches on `children` for TAP_GUARD_DELAY_MS after `resetKey` changes and, unless

@@ -12,6 +12,13 @@ async function pausePageClock({ page }) {
   await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 2 * SECOND_MS);
 }
 
+async function saveEndedOffer({ app, page, t }, status) {
+  await app.waitForText(t(`offer.${status}.title`));
+  // The map learns its new height from a timer.
+  await page.clock.runFor(SECOND_MS);
+  await app.saveScreenshot(`offer-${status}`);
+}
+
 export default {
   async "offer-countdown"(context) {
     const { app, t } = context;
@@ -23,8 +30,7 @@ export default {
     await app.saveScreenshot("offer-last-seconds");
     await pausePageClock(context);
     await context.server.advanceClock(11 * SECOND_MS);
-    await app.waitForText(t("offer.expired.title"));
-    await app.saveScreenshot("offer-expired");
+    await saveEndedOffer(context, "expired");
   },
 
   async "offer-accepting"(context) {
@@ -46,7 +52,6 @@ export default {
     await context.page.getByRole("button", { name: t("offer.accept") }).click({ trial: true });
     await pausePageClock(context);
     await app.press(t("offer.accept"));
-    await app.waitForText(t("offer.taken.title"));
-    await app.saveScreenshot("offer-taken");
+    await saveEndedOffer(context, "taken");
   },
 };

@@ -12,9 +12,9 @@ export default {
   askForParcel: "Ask at the counter for",
   defaultParcel: "The Kolikry parcel",
   states: {
-    accepted: { name: "Merchant", instruction: "Go to the merchant" },
+    accepted: { name: "Merchant", instruction: "Go to pickup" },
     at_pickup: { name: "Parcel", instruction: "Collect the parcel" },
-    picked_up: { name: "Customer", instruction: "Go to the customer" },
+    picked_up: { name: "Customer", instruction: "Go to drop-off" },
   },
   upcomingTrip: "Then a {{distance}} trip",
   steps: { at_pickup: "Arrived at pickup", picked_up: "Picked up", delivered: "Delivered" },
@@ -67,7 +67,7 @@ export default {
   },
   returnParcel: {
     title: "Return the parcel",
-    subtitle: "Delivery cancelled, no earning",
+    subtitle: "Cancelled, no earning",
     destination: "Take it back to",
     alreadyDelivered: "Already delivered? Tell us",
     done: "Parcel returned",

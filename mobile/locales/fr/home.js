@@ -19,7 +19,10 @@ export default {
     },
     locating: { title: "Localisation…", message: "Nous cherchons votre position GPS." },
     goingOnline: { title: "Passage en ligne…", message: "Encore un instant, c’est presque prêt." },
-    online: { title: "Vous êtes en ligne", message: "Nous cherchons une course près de vous…" },
+    online: {
+      title: "Vous êtes en\u00a0ligne",
+      message: "Nous cherchons une course près de vous…",
+    },
     untracked: {
       title: "Position perdue",
       message: "Sans position, vous passerez bientôt hors ligne.",
@@ -53,7 +56,7 @@ export default {
     },
     licence_expiring: {
       title: "Votre permis expire bientôt",
-      message: "Après le {{date}}, vous ne pourrez plus passer en ligne.",
+      message: "Après le {{date}}, il vous faudra le nouveau pour passer en ligne.",
     },
     position_timeout: {
       title: "Nous vous avons mis hors\u00a0ligne",
@@ -88,7 +91,7 @@ export default {
   switchFailed: "Le changement n’a pas abouti",
   actions: {
     openApplication: "Voir mon dossier",
-    sendLicence: "Envoyer mon nouveau permis",
+    sendLicence: "Envoyer mon permis",
     openBatteryGuide: "Régler la batterie",
     openLocationSettings: "Activer le GPS",
   },

@@ -51,8 +51,8 @@ export function ActiveDeliveryScreen() {
       ) : (
         <Destination name={delivery.merchantName} address={delivery.pickupAddress} />
       )}
-      {state !== "at_pickup" && <ParcelBadge delivery={delivery} />}
       {noticeCode && <DeviceNotice code={noticeCode} />}
+      {state !== "at_pickup" && <ParcelBadge delivery={delivery} />}
     </DeliveryLayout>
   );
 }

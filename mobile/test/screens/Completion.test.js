@@ -3,6 +3,7 @@ import { act, screen } from "@testing-library/react-native";
 import { buildCourier, buildDelivery, buildWallet } from "../support/fixtures.js";
 import { pressWhenArmed } from "../support/pressWhenArmed.js";
 import { renderApp } from "../support/renderApp.js";
+import { finishTransitions } from "../support/userActions.js";
 import { getMapProps, setConnected } from "../support/workActions.js";
 
 function renderDelivery(state) {
@@ -22,6 +23,7 @@ async function reportProblem(reasonLabel) {
   await pressWhenArmed("Problem");
   await pressWhenArmed(reasonLabel);
   await pressWhenArmed("Cancel delivery");
+  await finishTransitions();
 }
 
 function cancelAsReviewer(server) {
@@ -118,7 +120,7 @@ describe("a cancellation by operations", () => {
     const { server } = await renderDelivery("picked_up");
     await cancelAsReviewer(server);
     expect(screen.getByText("Return the parcel")).toBeOnTheScreen();
-    expect(screen.getByText("Kolikry cancelled this delivery")).toBeOnTheScreen();
+    expect(screen.getByText("Cancelled by Kolikry")).toBeOnTheScreen();
   });
 });
 

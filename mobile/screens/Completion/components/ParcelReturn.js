@@ -61,7 +61,7 @@ export function ParcelReturn({ outcome: { type, delivery }, onDismiss }) {
       {type === "cancelled" && (
         <Notice
           tone="danger"
-          title={t("delivery.ended.cancelled.title")}
+          title={t("delivery.reasons.reviewer_cancelled")}
           actionLabel={t("delivery.returnParcel.alreadyDelivered")}
           onAction={contactSupport}
         />
