@@ -1,4 +1,4 @@
-// Regenerates mobile/assets/ and logo.svg. Run it with `npm run assets -w dev`.
+// Regenerates mobile/assets/ and logo.svg. Run it with `npm run assets -w @kolikry/dev`.
 import { writeFile } from "node:fs/promises";
 import { MARKER_SIZES } from "@kolikry/mobile/constants/map.js";
 import { COLORS } from "@kolikry/mobile/constants/theme.js";

@@ -21,7 +21,7 @@ async function saveEndedOffer({ app, page, t }, status) {
 
 export default {
   async "offer-countdown"(context) {
-    const { app, t } = context;
+    const { app } = context;
     await openOffer(context);
     await app.saveScreenshot("offer");
     await app.advanceClocks(19 * SECOND_MS);
