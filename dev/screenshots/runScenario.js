@@ -1,3 +1,4 @@
+import { rm } from "node:fs/promises";
 import path from "node:path";
 import { createI18n } from "@kolikry/mobile/locales/index.js";
 import { createFrozenClock } from "@kolikry/server/test/support/clock.js";
@@ -18,11 +19,13 @@ export async function runScenario({ scenario, variant, browser, previewFiles }) 
   const outputDirectory = path.join(SCREENSHOT_DIRECTORY, variant.name);
   const app = createAppDriver({ page, server, variant, t, outputDirectory });
   const pageError = new Promise((resolve, reject) => page.on("pageerror", reject));
+  const failureName = `failed-${scenario.name}`;
 
   try {
     await Promise.race([scenario.run({ app, page, server, variant, t }), pageError]);
+    await rm(path.join(outputDirectory, `${failureName}.png`), { force: true });
   } catch (error) {
-    await app.saveScreenshot(`failed-${scenario.name}`);
+    await app.saveScreenshot(failureName);
     throw error;
   } finally {
     await page.close();

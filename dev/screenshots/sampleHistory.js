@@ -6,7 +6,7 @@ import {
 import { KALOUM, KIPE, MADINA, offsetPoint } from "@kolikry/server/test/support/places.js";
 
 // Indexed by the number of days before today.
-const DAILY_DELIVERY_COUNTS = [5, 7, 3, 6, 5, 1, 6];
+const DAILY_DELIVERY_COUNTS = [5, 7, 3, 6, 4, 2, 6];
 const DELIVERY_INTERVAL_MS = 53 * MINUTE_MS;
 const SAMPLE_DELIVERIES = [
   { merchantName: "Boulangerie de Kipé", dropOff: offsetPoint(KIPE, { eastMeters: 900 }) },

@@ -1,7 +1,7 @@
+import { SECOND_MS } from "@kolikry/domain";
 import { expectSuccess } from "@kolikry/server/test/support/apiClient.js";
 import {
   claimWithdrawal,
-  createWithdrawal,
   settleWithdrawal,
 } from "@kolikry/server/test/support/operationsFixtures.js";
 import { createReviewer } from "@kolikry/server/test/support/reviewerFixtures.js";
@@ -12,6 +12,13 @@ const FAILURE = { state: "failed", reason: "Ce numéro n’a pas de compte Orang
 async function openWallet({ app, t }, courier) {
   await app.signIn(courier);
   await app.press(t("common.tabs.wallet"));
+}
+
+async function createCourierWithWithdrawal(context) {
+  const courier = await context.app.createCourier();
+  await insertSampleHistory(context, courier);
+  const body = { amountGnf: context.variant.balanceGnf, operator: "orange", number: courier.phone };
+  return { courier, withdrawal: await expectSuccess(courier.api.post("/withdrawals", body)) };
 }
 
 export default {
@@ -52,16 +59,8 @@ export default {
 
   async "wallet-withdrawal-paid"(context) {
     const { app, server, t } = context;
-    const courier = await app.createCourier();
     const reviewer = await createReviewer(server);
-    await insertSampleHistory(context, courier);
-    const withdrawal = await expectSuccess(
-      courier.api.post("/withdrawals", {
-        amountGnf: context.variant.balanceGnf,
-        operator: "orange",
-        number: courier.phone,
-      }),
-    );
+    const { courier, withdrawal } = await createCourierWithWithdrawal(context);
     await openWallet(context, courier);
     await app.waitForText(t("wallet.states.requested"));
     await app.saveScreenshot("wallet-open-withdrawal");
@@ -79,13 +78,13 @@ export default {
   },
 
   async "wallet-withdrawal-failed"(context) {
-    const { app, server, variant, t } = context;
-    const courier = await app.createCourier();
-    const withdrawal = await createWithdrawal(server, { courier, amountGnf: variant.balanceGnf });
+    const { app, server, t } = context;
+    const { courier, withdrawal } = await createCourierWithWithdrawal(context);
+    await app.advanceClocks(SECOND_MS);
     await settleWithdrawal(server, withdrawal.id, FAILURE);
     await openWallet(context, courier);
     await app.waitForText(t("wallet.types.reversal"));
-    await app.scrollDown();
+    await app.scrollDown(180);
     await app.saveScreenshot("wallet-reversal");
 
     await app.press(new RegExp(t("wallet.types.reversal")));
