@@ -4,7 +4,7 @@ import sql from "sql-template-tag";
 import { startLoop } from "./loop.js";
 
 const JOB_CONCURRENCY = 4;
-// With graphile-worker's exponential backoff, 12 attempts span about 26 hours.
+// With graphile-worker's exponential backoff, 12 attempts span about 16 hours.
 const MAX_JOB_ATTEMPTS = 12;
 // Longer than the timeout of every adapter that a job calls.
 const STALE_LOCK_TIMEOUT_MS = 2 * MINUTE_MS;
