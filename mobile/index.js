@@ -7,6 +7,6 @@ import { createServices } from "./services/createServices.js";
 
 const services = createServices({ config: Constants.expoConfig.extra, device });
 defineLocationTask(services.handleBackgroundPosition);
-services.start();
+services.startServices();
 
 registerRootComponent(() => <App services={services} />);

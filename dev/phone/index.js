@@ -17,6 +17,6 @@ const services = createServices({ config, device: { ...device, location } });
 defineLocationTask((position) =>
   services.handleBackgroundPosition(location.shiftPosition(position)),
 );
-services.start();
+services.startServices();
 
 registerRootComponent(() => <App services={services} />);

@@ -17,7 +17,7 @@ function startApp() {
   // for example `device.location.problem = "location_denied"`.
   window.device = createBrowserDevice();
   const services = createServices({ config, device: window.device });
-  services.start();
+  services.startServices();
   registerRootComponent(() => <App services={services} />);
 }
 

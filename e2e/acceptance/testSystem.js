@@ -50,7 +50,7 @@ export function setUpTestSystem() {
       appVersion: "1.0.0",
     };
     services = createServices({ config, device: createDevice(deviceOptions) });
-    await services.start();
+    await services.startServices();
     render(<App services={services} />);
   }
 

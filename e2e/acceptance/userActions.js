@@ -1,10 +1,10 @@
 // Each action first waits for its control, because the server answers in real time.
-import { pressWhenArmed } from "@kolikry/mobile/test/support/pressWhenArmed.js";
+import { pressAfterTapGuard } from "@kolikry/mobile/test/support/pressAfterTapGuard.js";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 export async function pressButton(name) {
   await screen.findByRole("button", { name, disabled: false });
-  await pressWhenArmed(name);
+  await pressAfterTapGuard(name);
 }
 
 export async function pressControl(role, name) {

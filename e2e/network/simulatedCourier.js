@@ -21,12 +21,12 @@ export function createSimulatedCourier({ apiUrl, phone, getRandom, onKill }) {
 
   async function launchApp() {
     services = createServices({ config: { apiUrl }, device });
-    await services.start();
+    await services.startServices();
   }
 
   async function killApp() {
     detachStorage(device);
-    await services.stop();
+    await services.stopServices();
   }
 
   async function signIn(getCode) {
@@ -73,7 +73,7 @@ export function createSimulatedCourier({ apiUrl, phone, getRandom, onKill }) {
     } else if (delivery) {
       await submitNextStep(delivery);
     } else if (offers.store.getState().status === "pending") {
-      offers.accept();
+      offers.acceptOffer();
     } else if (!courier.getData().isOnline) {
       shift.goOnline();
     }

@@ -33,14 +33,14 @@ export function BottomSheet({
   const { t } = useTranslation();
   const insets = useWindowInsets();
   const frame = useSafeAreaFrame();
-  const { isPresented, dequeue } = useSheetQueue({ isVisible, isUrgent, onClose });
+  const { isPresented, dequeueSheet } = useSheetQueue({ isVisible, isUrgent, onClose });
   const durationMs = useReducedMotion() ? REDUCED_ANIMATION_DURATION_MS : ANIMATION_DURATION_MS;
 
   return (
     <Modal
       isVisible={isPresented}
       onModalWillShow={Keyboard.dismiss}
-      onModalHide={dequeue}
+      onModalHide={dequeueSheet}
       onBackButtonPress={onClose}
       onBackdropPress={onClose}
       animationInTiming={durationMs}

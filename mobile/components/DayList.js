@@ -64,7 +64,7 @@ export function DayList({
   onRefresh,
 }) {
   const paddingBottom = useTabBarClearance();
-  const { isRefreshing, refresh } = usePullToRefresh(onRefresh);
+  const { isRefreshing, handleRefresh } = usePullToRefresh(onRefresh);
   const entries = useMemo(
     () => groupByDay(list.items, timestampField),
     [list.items, timestampField],
@@ -92,7 +92,11 @@ export function DayList({
       onEndReached={list.loadMore}
       maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
       refreshControl={
-        <RefreshControl refreshing={isRefreshing} onRefresh={refresh} colors={[COLORS.brand]} />
+        <RefreshControl
+          refreshing={isRefreshing}
+          onRefresh={handleRefresh}
+          colors={[COLORS.brand]}
+        />
       }
       contentContainerStyle={{ flexGrow: 1, padding: SPACING.screen, paddingBottom }}
     />

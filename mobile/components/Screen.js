@@ -7,7 +7,7 @@ import { ScrollBody } from "./ScrollBody.js";
 /** A signed-in screen: a fixed `header`, scrolling `children` and the main action in `footer`. */
 export function Screen({ header, footer, children, onRefresh, style }) {
   const bottomPadding = { paddingBottom: useTabBarClearance() + SPACING.md };
-  const { isRefreshing, refresh } = usePullToRefresh(onRefresh);
+  const { isRefreshing, handleRefresh } = usePullToRefresh(onRefresh);
 
   return (
     <View style={[styles.screen, style]}>
@@ -16,7 +16,11 @@ export function Screen({ header, footer, children, onRefresh, style }) {
         contentStyle={[styles.body, !footer && bottomPadding]}
         refreshControl={
           onRefresh && (
-            <RefreshControl refreshing={isRefreshing} onRefresh={refresh} colors={[COLORS.brand]} />
+            <RefreshControl
+              refreshing={isRefreshing}
+              onRefresh={handleRefresh}
+              colors={[COLORS.brand]}
+            />
           )
         }
       >

@@ -6,17 +6,17 @@ const TAP_GUARD_DELAY_MS = 600;
 
 /**
  * Blocks touches on `children` for TAP_GUARD_DELAY_MS after `resetKey` changes and, unless
- * `isInitiallyArmed`, after mounting. Such a touch was aimed at whatever was on screen before.
+ * `isInitiallyEnabled`, after mounting. Such a touch was aimed at whatever was on screen before.
  */
-export function TapGuard({ resetKey, isInitiallyArmed = false, style, children }) {
-  const [armedKey, setArmedKey] = useState(isInitiallyArmed ? resetKey : null);
+export function TapGuard({ resetKey, isInitiallyEnabled = false, style, children }) {
+  const [enabledKey, setEnabledKey] = useState(isInitiallyEnabled ? resetKey : null);
 
   useEffect(() => {
-    const timer = setTimeout(() => setArmedKey(resetKey), TAP_GUARD_DELAY_MS);
+    const timer = setTimeout(() => setEnabledKey(resetKey), TAP_GUARD_DELAY_MS);
     return () => clearTimeout(timer);
   }, [resetKey]);
 
-  return <View style={[style, armedKey !== resetKey && styles.blocked]}>{children}</View>;
+  return <View style={[style, enabledKey !== resetKey && styles.blocked]}>{children}</View>;
 }
 
 const styles = StyleSheet.create({

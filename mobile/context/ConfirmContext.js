@@ -47,9 +47,9 @@ export function ConfirmProvider({ children }) {
 }
 
 /**
- * Returns `confirm({icon, tone, title, message, details, confirmLabel, cancelLabel})`, which
- * resolves to true when the courier confirms, and to false when the dialog closes in any other
- * way. The dialog closes when the calling component unmounts.
+ * Returns `requestConfirmation({icon, tone, title, message, details, confirmLabel, cancelLabel})`,
+ * which resolves to true when the courier confirms, and to false when the dialog closes in any
+ * other way. The dialog closes when the calling component unmounts.
  */
 export function useConfirm() {
   const dialog = useContext(ConfirmContext);

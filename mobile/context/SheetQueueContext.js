@@ -40,7 +40,7 @@ export function SheetQueueProvider({ children }) {
 
 /**
  * Queues a sheet while `isVisible`. Returns `isPresented`, which is true while the sheet may show,
- * and `dequeue`, which the sheet calls after its exit animation. While an `isUrgent` sheet is
+ * and `dequeueSheet`, which the sheet calls after its exit animation. While an `isUrgent` sheet is
  * queued, every other visible sheet receives `onClose`.
  */
 export function useSheetQueue({ isVisible, isUrgent, onClose }) {
@@ -51,7 +51,7 @@ export function useSheetQueue({ isVisible, isUrgent, onClose }) {
   const isRequested = isVisible && !isPreempted;
   const isPresented = isRequested && !isPaused && sheets[0]?.id === id;
 
-  const dequeue = useCallback(() => {
+  const dequeueSheet = useCallback(() => {
     dispatch({ type: "dequeue", id, wasOnScreen: isOnScreenRef.current });
     isOnScreenRef.current = false;
   }, [dispatch, id]);
@@ -60,14 +60,14 @@ export function useSheetQueue({ isVisible, isUrgent, onClose }) {
     if (isPresented) isOnScreenRef.current = true;
     else if (isRequested) dispatch({ type: "enqueue", id, isUrgent });
     // A sheet that never appeared has no exit animation to wait for.
-    else if (!isOnScreenRef.current) dequeue();
-  }, [isPresented, isRequested, id, isUrgent, dispatch, dequeue]);
+    else if (!isOnScreenRef.current) dequeueSheet();
+  }, [isPresented, isRequested, id, isUrgent, dispatch, dequeueSheet]);
 
-  useEffect(() => dequeue, [dequeue]);
+  useEffect(() => dequeueSheet, [dequeueSheet]);
 
   useEffect(() => {
     if (isVisible && isPreempted) onClose?.();
   }, [isVisible, isPreempted, onClose]);
 
-  return { isPresented, dequeue };
+  return { isPresented, dequeueSheet };
 }

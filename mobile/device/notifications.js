@@ -37,7 +37,7 @@ export const notifications = {
   hasPermission: async () => (await Notifications.getPermissionsAsync()).granted,
 
   /** Shows a notification now or after `delayMs`, replacing any other with the same `id`. */
-  show({ id, channel, title, body, delayMs }) {
+  showNotification({ id, channel, title, body, delayMs }) {
     const request = {
       identifier: id,
       content: { title, body, sound: CHANNELS[channel].sound ?? true },
@@ -53,7 +53,7 @@ export const notifications = {
     ]);
   },
 
-  dismiss(id) {
+  dismissNotification(id) {
     return Promise.all([
       Notifications.cancelScheduledNotificationAsync(id),
       Notifications.dismissNotificationAsync(id),

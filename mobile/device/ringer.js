@@ -12,12 +12,12 @@ player.loop = true;
 
 export const ringer = {
   // Async, so that iOS refusing to play in the background cannot throw into the caller.
-  async start() {
+  async startRinging() {
     Vibration.vibrate(VIBRATION_PATTERN_MS, true);
     player.play();
   },
 
-  async stop() {
+  async stopRinging() {
     Vibration.cancel();
     player.pause();
     await player.seekTo(0);

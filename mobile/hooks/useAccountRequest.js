@@ -9,14 +9,14 @@ import { describeError } from "../utils/describeError.js";
  */
 export function useAccountRequest(mutation, failureTitle) {
   const { t } = useTranslation();
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
 
   return async function sendRequest() {
     try {
       await mutation.mutateAsync();
       return true;
     } catch (error) {
-      const shouldRetry = await confirm({
+      const shouldRetry = await requestConfirmation({
         icon: "alert-outline",
         tone: "warning",
         title: failureTitle,

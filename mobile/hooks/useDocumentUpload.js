@@ -25,6 +25,6 @@ export function useDocumentUpload(kind) {
     imageSource: file ? { uri: file.uri } : remoteImageSource,
     document,
     pickPhoto: (source) => uploads.pickPhoto(kind, source),
-    retry: () => uploads.retry(kind),
+    retryUpload: () => uploads.retryUpload(kind),
   };
 }

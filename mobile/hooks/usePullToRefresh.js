@@ -1,14 +1,14 @@
 import { useState } from "react";
 
 /** `isRefreshing` is true only during the user's own pull, not during a background refetch. */
-export function usePullToRefresh(...refetchFunctions) {
+export function usePullToRefresh(refetch) {
   const [isRefreshing, setIsRefreshing] = useState(false);
 
-  async function refresh() {
+  async function handleRefresh() {
     setIsRefreshing(true);
-    await Promise.allSettled(refetchFunctions.map((refetch) => refetch()));
+    await refetch();
     setIsRefreshing(false);
   }
 
-  return { isRefreshing, refresh };
+  return { isRefreshing, handleRefresh };
 }

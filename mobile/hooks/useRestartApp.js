@@ -1,9 +1,9 @@
 import { useServices } from "../context/ServicesContext.js";
 
 export function useRestartApp() {
-  const { device, stop } = useServices();
+  const { device, stopServices } = useServices();
   return async function restartApp() {
-    await stop();
+    await stopServices();
     await device.system.restartApp();
   };
 }

@@ -4,5 +4,5 @@ import { useServices } from "../context/ServicesContext.js";
 /** Mutation that saves and submits the application fields, and returns the Courier. */
 export function useSubmitApplication() {
   const { application } = useServices();
-  return useMutation({ mutationFn: application.submit });
+  return useMutation({ mutationFn: application.submitApplication });
 }

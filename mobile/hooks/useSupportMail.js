@@ -15,7 +15,7 @@ export function useSupportMail() {
   /** Opens the mail composer. Resolves to false if the phone has no mail app. */
   function composeMail({ subject, body = "" }) {
     const signedBody = `${body}\n\n-- \n${formatSignature()}`;
-    return device.mail.compose({ recipient: config.supportEmail, subject, body: signedBody });
+    return device.mail.composeMail({ recipient: config.supportEmail, subject, body: signedBody });
   }
 
   return { supportEmail: config.supportEmail, composeMail };

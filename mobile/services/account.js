@@ -5,7 +5,7 @@ export function createAccount({ api, session, courier, deliveries, language }) {
   async function verifyCode({ phone, code }) {
     const response = await api.verifyCode({ phone, code });
     courier.setData(response.courier);
-    await session.open(response.token);
+    await session.openSession(response.token);
     return response.courier;
   }
 
@@ -13,7 +13,7 @@ export function createAccount({ api, session, courier, deliveries, language }) {
     if (deliveries.hasQueuedSteps()) {
       throw new AppError("delivery_active", "The step queue is not empty.");
     }
-    await session.close(sendRequest);
+    await session.closeSession(sendRequest);
   }
 
   return {

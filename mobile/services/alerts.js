@@ -13,19 +13,22 @@ export function createAlerts({ device, i18n, courier, offers, deliveries }) {
   function showNotification(id, { values, channel = "status", delayMs } = {}) {
     const title = i18n.t(`system.${id}.title`, values);
     const body = i18n.t(`system.${id}.body`, values);
-    return notifications.show({ id, channel, title, body, delayMs });
+    return notifications.showNotification({ id, channel, title, body, delayMs });
   }
 
   const setKeepAwake = createChangeFilter(display.setKeepAwake, false);
-  const setRinging = createChangeFilter((isOn) => (isOn ? ringer.start() : ringer.stop()), false);
+  const setRinging = createChangeFilter(
+    (isOn) => (isOn ? ringer.startRinging() : ringer.stopRinging()),
+    false,
+  );
   const setNotifiedOffer = createChangeFilter((offer) => {
-    if (!offer) return notifications.dismiss("offer");
+    if (!offer) return notifications.dismissNotification("offer");
     const { earningGnf, merchantName, pickupAddress } = offer.delivery;
     const values = { earning: formatGnf(earningGnf), merchantName, pickupAddress };
     return showNotification("offer", { values, channel: "offers" });
   });
 
-  function update() {
+  function updateAlerts() {
     const offerState = offers.store.getState();
     const isUnanswered = offerState.status === "pending" && !offerState.error;
     const hasDelivery = selectActiveDelivery(deliveries.store.getState()) !== null;
@@ -41,7 +44,7 @@ export function createAlerts({ device, i18n, courier, offers, deliveries }) {
    */
   function rescheduleOfflineAlert() {
     const isAwaitingOffers = courier.getData()?.isOnline && !deliveries.getServerDelivery();
-    if (!isAwaitingOffers) return notifications.dismiss("offline");
+    if (!isAwaitingOffers) return notifications.dismissNotification("offline");
     return showNotification("offline", { delayMs: POSITION_TIMEOUT_MS });
   }
 
@@ -53,7 +56,7 @@ export function createAlerts({ device, i18n, courier, offers, deliveries }) {
   }
 
   function handleDeliveryChange({ serverDelivery, outcome }, previous) {
-    update();
+    updateAlerts();
     if (serverDelivery && !previous.serverDelivery) rescheduleOfflineAlert();
     const wasCancelled =
       previous.serverDelivery && !serverDelivery && outcome?.type === "cancelled";
@@ -74,8 +77,8 @@ export function createAlerts({ device, i18n, courier, offers, deliveries }) {
     store.setState({ areNotificationsBlocked: !(await notifications.hasPermission()) });
   }
 
-  offers.store.subscribe(update);
+  offers.store.subscribe(updateAlerts);
   deliveries.store.subscribe(handleDeliveryChange);
   courier.subscribe(handleCourierChange);
-  return { store, update, rescheduleOfflineAlert, requestPermission, checkPermission };
+  return { store, updateAlerts, rescheduleOfflineAlert, requestPermission, checkPermission };
 }

@@ -1,14 +1,14 @@
 /** Creates one function per route of docs/courier-api.md. */
 export function createApi({ sendRequest, sendAnonymousRequest }) {
-  const get = (url, params) => sendRequest("GET", url, { params });
+  const sendGet = (url, params) => sendRequest("GET", url, { params });
   // Android labels an empty POST body as a form, so a POST always carries a JSON object.
-  const post = (url, data = {}, options) => sendRequest("POST", url, { data, ...options });
+  const sendPost = (url, data = {}, options) => sendRequest("POST", url, { data, ...options });
 
   function uploadDocument({ kind, filePart, signal, onProgress }) {
     const form = new FormData();
     form.append("kind", kind);
     form.append("file", filePart);
-    return post("/documents", form, {
+    return sendPost("/documents", form, {
       headers: { "Content-Type": "multipart/form-data" },
       // A slow upload may take minutes; the caller aborts one that has stalled.
       timeout: 0,
@@ -22,28 +22,28 @@ export function createApi({ sendRequest, sendAnonymousRequest }) {
     verifyCode: (data) => sendAnonymousRequest("POST", "/auth/verify", { data }),
     deleteSession: () => sendRequest("DELETE", "/auth/session"),
 
-    getCourier: () => get("/courier"),
+    getCourier: () => sendGet("/courier"),
     updateCourier: (data) => sendRequest("PUT", "/courier", { data }),
     deleteCourier: () => sendRequest("DELETE", "/courier"),
     uploadDocument,
-    submitApplication: () => post("/courier/submit"),
+    submitApplication: () => sendPost("/courier/submit"),
 
-    setOnline: (data) => post("/courier/online", data),
-    sendPosition: (position) => post("/position", position),
-    getCurrentOffer: async () => (await get("/offers/current")).offer,
-    acceptOffer: (offerId) => post(`/offers/${offerId}/accept`),
-    declineOffer: (offerId) => post(`/offers/${offerId}/decline`),
+    setOnline: (data) => sendPost("/courier/online", data),
+    sendPosition: (position) => sendPost("/position", position),
+    getCurrentOffer: async () => (await sendGet("/offers/current")).offer,
+    acceptOffer: (offerId) => sendPost(`/offers/${offerId}/accept`),
+    declineOffer: (offerId) => sendPost(`/offers/${offerId}/decline`),
 
-    getActiveDelivery: async () => (await get("/deliveries/active")).delivery,
-    getDelivery: (deliveryId) => get(`/deliveries/${deliveryId}`),
-    listDeliveries: (params) => get("/deliveries", params),
-    sendStep: (deliveryId, data) => post(`/deliveries/${deliveryId}/step`, data),
+    getActiveDelivery: async () => (await sendGet("/deliveries/active")).delivery,
+    getDelivery: (deliveryId) => sendGet(`/deliveries/${deliveryId}`),
+    listDeliveries: (params) => sendGet("/deliveries", params),
+    sendStep: (deliveryId, data) => sendPost(`/deliveries/${deliveryId}/step`, data),
 
-    getWallet: () => get("/wallet"),
-    listTransactions: (params) => get("/wallet/transactions", params),
-    getWithdrawal: (withdrawalId) => get(`/withdrawals/${withdrawalId}`),
-    listWithdrawals: (params) => get("/withdrawals", params),
+    getWallet: () => sendGet("/wallet"),
+    listTransactions: (params) => sendGet("/wallet/transactions", params),
+    getWithdrawal: (withdrawalId) => sendGet(`/withdrawals/${withdrawalId}`),
+    listWithdrawals: (params) => sendGet("/withdrawals", params),
     createWithdrawal: (data, idempotencyKey) =>
-      post("/withdrawals", data, { headers: { "Idempotency-Key": idempotencyKey } }),
+      sendPost("/withdrawals", data, { headers: { "Idempotency-Key": idempotencyKey } }),
   };
 }

@@ -12,7 +12,7 @@ export function createApplication({ device, courier }) {
   const getDraft = () => store.getState().draft;
   const clearDraft = () => saveDraft(null);
 
-  async function submit(fields) {
+  async function submitApplication(fields) {
     await courier.updateFields(fields);
     return courier.submitApplication();
   }
@@ -21,5 +21,5 @@ export function createApplication({ device, courier }) {
     if (current && !isApplicationEditable(current.status) && getDraft()) clearDraft();
   });
 
-  return { store, getDraft, saveDraft, clearDraft, submit };
+  return { store, getDraft, saveDraft, clearDraft, submitApplication };
 }

@@ -10,11 +10,11 @@ export function createCourier({ api, queryClient }) {
       const courier = await request;
       // If an event arrived meanwhile, only the server knows which of the two is newer.
       if (query.getData() === courierBefore) query.setData(courier);
-      else await query.refresh();
+      else await query.refreshData();
       return courier;
     } catch (error) {
       // A refusal suggests a stale cache, and a lost response may hide an applied change.
-      query.refresh();
+      query.refreshData();
       throw error;
     }
   }

@@ -20,7 +20,7 @@ import { createWallet } from "./wallet.js";
 
 /**
  * Creates everything below the screens. `config` is `{apiUrl, supportEmail, appVersion}`, and
- * `device` has the adapters of device/index.js. Nothing runs until `start` is called.
+ * `device` has the adapters of device/index.js. Nothing runs until `startServices` is called.
  */
 export function createServices({ config, device }) {
   const session = createSession({ device });
@@ -37,10 +37,10 @@ export function createServices({ config, device }) {
   const { i18n } = language;
 
   function onDeliveryEnded() {
-    records.invalidate();
-    wallet.refresh();
+    records.invalidateQueries();
+    wallet.refreshData();
     // A step can also set the courier offline, or back online.
-    courier.refresh();
+    courier.refreshData();
   }
 
   const position = createPosition({ device });

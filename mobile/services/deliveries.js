@@ -41,7 +41,7 @@ export function createDeliveries({ device, api, position, onDeliveryEnded }) {
     if (!delivery && knownDelivery) delivery = await api.getDelivery(knownDelivery.id);
     if (!delivery) return;
     const mayBeStale = getServerDelivery() !== knownDelivery && isDeliveryActive(delivery.state);
-    if (mayBeStale) refreshTask.run();
+    if (mayBeStale) refreshTask.runTask();
     else applyDelivery(delivery);
   }
 
@@ -54,7 +54,7 @@ export function createDeliveries({ device, api, position, onDeliveryEnded }) {
         applyDelivery(await api.getDelivery(entry.delivery.id));
       }
       store.setState((state) => applyRefusal(state, entry, error.code));
-      refreshTask.run();
+      refreshTask.runTask();
     }
   }
 
@@ -69,23 +69,23 @@ export function createDeliveries({ device, api, position, onDeliveryEnded }) {
   async function submitStep(deliveryId, step, reason) {
     const body = { step, reason, ...position.getRecentPosition() };
     await store.commitState((state) => enqueueStep(state, deliveryId, body));
-    flushTask.run();
+    flushTask.runTask();
   }
 
-  function stop() {
-    flushTask.stop();
-    refreshTask.stop();
+  function cancelRetries() {
+    flushTask.cancelRetry();
+    refreshTask.cancelRetry();
   }
 
   return {
     store,
     applyDelivery,
     submitStep,
-    stop,
+    cancelRetries,
     getServerDelivery,
     hasQueuedSteps: () => getOwnQueue().length > 0,
-    flushQueue: flushTask.run,
-    refresh: refreshTask.run,
+    flushQueue: flushTask.runTask,
+    refreshDelivery: refreshTask.runTask,
     setCourierId: (courierId) => store.setState((state) => switchCourier(state, courierId)),
     dismissOutcome: () => store.setState({ outcome: null }),
   };

@@ -29,7 +29,7 @@ export class AppError extends Error {
   }
 }
 
-/** Returns true when `error` is not a verdict: the request may have been applied, or may be later. */
+/** Returns true when `error` is not final: the request may have been applied, or may be later. */
 export function isTransientError(error) {
   return TRANSIENT_ERROR_CODES.includes(error.code);
 }

@@ -6,8 +6,8 @@ export const HEARTBEAT_INTERVAL_MS = 30 * SECOND_MS;
 export const REPLY_TIMEOUT_MS = 10 * SECOND_MS;
 
 /**
- * Keeps one authenticated WebSocket open between `open` and `close`. `onFrame` gets every frame,
- * including "ready" after each reconnect. `onConnectFailure` is called when an attempt fails.
+ * Keeps one authenticated WebSocket open between `openSocket` and `closeSocket`. `onFrame` gets
+ * every frame, including "ready" after each reconnect. A failed attempt calls `onConnectFailure`.
  */
 export function createEventSocket({ config, device, session, onFrame, onConnectFailure }) {
   const url = `${config.apiUrl.replace(/^http/, "ws")}/events`;
@@ -17,8 +17,8 @@ export function createEventSocket({ config, device, session, onFrame, onConnectF
   let socket = null;
   let failureCount = 0;
 
-  function close() {
-    timer.stop();
+  function closeSocket() {
+    timer.stopTimer();
     state = "closed";
     if (!socket) return;
     socket.onopen = socket.onmessage = socket.onclose = null;
@@ -26,10 +26,10 @@ export function createEventSocket({ config, device, session, onFrame, onConnectF
     socket = null;
   }
 
-  function open() {
-    close();
+  function openSocket() {
+    closeSocket();
     state = "connecting";
-    timer.start(REPLY_TIMEOUT_MS, scheduleReconnect);
+    timer.startTimer(REPLY_TIMEOUT_MS, scheduleReconnect);
     socket = new device.WebSocket(url);
     socket.onopen = () => socket.send(JSON.stringify({ type: "auth", token: session.getToken() }));
     socket.onmessage = handleMessage;
@@ -40,22 +40,22 @@ export function createEventSocket({ config, device, session, onFrame, onConnectF
 
   function scheduleReconnect() {
     if (state === "connecting") onConnectFailure();
-    close();
+    closeSocket();
     state = "backing_off";
     failureCount += 1;
-    timer.start(calculateBackoffMs(failureCount), open);
+    timer.startTimer(calculateBackoffMs(failureCount), openSocket);
   }
 
   function sendPing() {
     state = "awaiting_pong";
-    timer.start(REPLY_TIMEOUT_MS, scheduleReconnect);
+    timer.startTimer(REPLY_TIMEOUT_MS, scheduleReconnect);
     socket.send(JSON.stringify({ type: "ping" }));
   }
 
   function handleMessage({ data }) {
     state = "open";
     failureCount = 0;
-    timer.start(HEARTBEAT_INTERVAL_MS, sendPing);
+    timer.startTimer(HEARTBEAT_INTERVAL_MS, sendPing);
     onFrame(JSON.parse(data));
   }
 
@@ -65,14 +65,14 @@ export function createEventSocket({ config, device, session, onFrame, onConnectF
   }
 
   /** Pings now instead of at the next heartbeat. */
-  function probe() {
+  function checkConnection() {
     if (state === "open") sendPing();
   }
 
   /** Reconnects now instead of at the end of the backoff. */
   function skipBackoff() {
-    if (state === "backing_off") open();
+    if (state === "backing_off") openSocket();
   }
 
-  return { open, close, probe, skipBackoff, checkDeadline: timer.fireIfDue };
+  return { openSocket, closeSocket, checkConnection, skipBackoff, checkDeadline: timer.fireIfDue };
 }

@@ -20,9 +20,16 @@ export function createLanguage({ device, courier }) {
 
   function setLanguage(language) {
     store.setState({ language });
-    syncTask.run();
+    syncTask.runTask();
   }
 
   store.subscribe(({ language }) => i18n.changeLanguage(language));
-  return { store, i18n, getLanguage, setLanguage, syncToServer: syncTask.run, stop: syncTask.stop };
+  return {
+    store,
+    i18n,
+    getLanguage,
+    setLanguage,
+    syncToServer: syncTask.runTask,
+    cancelRetry: syncTask.cancelRetry,
+  };
 }

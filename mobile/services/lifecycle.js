@@ -12,68 +12,68 @@ export function createLifecycle(services) {
     deliveries.setCourierId(null);
     queryCache.queryClient.clear();
     application.clearDraft();
-    uploads.clear();
+    uploads.clearUploads();
   }
 
   function handleSessionChange({ status }) {
     if (status === "signed_in") {
       deliveries.setCourierId(courier.getData().id);
-      sync.start();
-      uploads.resume();
+      sync.startSync();
+      uploads.resumeUploads();
       shift.checkPermissions();
       return;
     }
-    sync.stop();
+    sync.stopSync();
     if (status === "signed_out") clearPersonalData();
   }
 
   async function handleAppStateChange(isActive) {
     sync.checkDeadlines();
-    alerts.update();
+    alerts.updateAlerts();
     if (!isActive) return;
     shift.checkPermissions();
     await connectivity.checkNetwork();
-    sync.resume();
+    sync.resumeSync();
   }
 
   function handleNetworkChange(isConnected) {
     connectivity.setConnected(isConnected);
-    if (isConnected) sync.resume();
+    if (isConnected) sync.resumeSync();
   }
 
   async function restoreState() {
     const stores = [deliveries.store, application.store, uploads.fileStore, language.store];
-    await Promise.all([queryCache.restore(), ...stores.map((store) => store.restore())]);
+    await Promise.all([queryCache.restoreCache(), ...stores.map((store) => store.restoreState())]);
     connectivity.checkNetwork();
     deviceSubscriptions = [
       device.appState.subscribe(handleAppStateChange),
       device.network.subscribe(handleNetworkChange),
     ];
-    await session.restore({ hasCachedCourier: courier.getData() !== undefined });
+    await session.restoreSession({ hasCachedCourier: courier.getData() !== undefined });
   }
 
   /** Resolves once the stored state is restored. It does not wait for the network. */
-  function start() {
+  function startServices() {
     startup ??= restoreState();
     return startup;
   }
 
   /** Ends the timers, the socket and the sound for good. The stored state is kept. */
-  async function stop() {
+  async function stopServices() {
     await startup;
     deviceSubscriptions.forEach((unsubscribe) => unsubscribe());
-    session.unload();
-    shift.stop();
+    session.unloadSession();
+    shift.stopReporting();
   }
 
   /** The body of the location task. On a locked Android phone, nothing else runs periodically. */
   async function handleBackgroundPosition(latestPosition) {
-    await start();
+    await startServices();
     position.setPosition(latestPosition);
     sync.checkDeadlines();
     await shift.reportPositionIfDue();
   }
 
   session.store.subscribe(handleSessionChange);
-  return { start, stop, handleBackgroundPosition };
+  return { startServices, stopServices, handleBackgroundPosition };
 }

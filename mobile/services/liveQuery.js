@@ -18,7 +18,7 @@ export function createLiveQuery(queryClient, name, fetchData) {
   function setData(data) {
     // A response in flight may be older or newer than `data`, so its request is repeated.
     if (queryClient.isFetching({ queryKey })) {
-      queryClient.cancelQueries({ queryKey }).then(refreshTask.run);
+      queryClient.cancelQueries({ queryKey }).then(refreshTask.runTask);
     }
     queryClient.setQueryData(queryKey, data);
   }
@@ -39,7 +39,7 @@ export function createLiveQuery(queryClient, name, fetchData) {
     getData,
     setData,
     subscribe,
-    refresh: refreshTask.run,
-    stop: refreshTask.stop,
+    refreshData: refreshTask.runTask,
+    cancelRetry: refreshTask.cancelRetry,
   };
 }

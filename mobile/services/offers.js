@@ -17,13 +17,13 @@ export function createOffers({ device, api, deliveries }) {
   let lastOfferId = null;
   let updateCount = 0;
 
-  function dismiss() {
-    expiryTimer.stop();
+  function dismissOffer() {
+    expiryTimer.stopTimer();
     store.setState(NO_OFFER);
   }
 
   function endOffer(status) {
-    expiryTimer.stop();
+    expiryTimer.stopTimer();
     store.setState(device.appState.isActive() ? { status, error: null } : NO_OFFER);
   }
 
@@ -32,11 +32,11 @@ export function createOffers({ device, api, deliveries }) {
     if (store.getState().status !== "pending") return;
     endOffer("expired");
     // The offer may have ended because a delayed accept reached the server.
-    deliveries.refresh();
+    deliveries.refreshDelivery();
   }
 
   function showOffer(offer, deadlineMs, error = null) {
-    expiryTimer.start(Math.max(0, deadlineMs - Date.now()), expireOffer);
+    expiryTimer.startTimer(Math.max(0, deadlineMs - Date.now()), expireOffer);
     store.setState({ offer, status: "pending", deadlineMs, error });
   }
 
@@ -65,10 +65,10 @@ export function createOffers({ device, api, deliveries }) {
   /** Fetches the offer if `offerId`, from a position report, reveals a missed event. */
   async function checkOfferId(offerId) {
     const hasMissedEvent = offerId ? offerId !== lastOfferId : isOfferOpen(store.getState());
-    if (hasMissedEvent) await refreshTask.run();
+    if (hasMissedEvent) await refreshTask.runTask();
   }
 
-  async function accept() {
+  async function acceptOffer() {
     const { offer, status, deadlineMs } = store.getState();
     if (status !== "pending") return;
     store.setState({ status: "accepting", error: null });
@@ -79,42 +79,42 @@ export function createOffers({ device, api, deliveries }) {
     } catch (error) {
       const endStatus = STATUS_BY_REFUSAL[error.code];
       // Only the response may have been lost.
-      if (!endStatus) await deliveries.refresh();
+      if (!endStatus) await deliveries.refreshDelivery();
       if (store.getState().offer !== offer) return;
       if (endStatus) endOffer(endStatus);
       else showOffer(offer, deadlineMs, error);
     }
   }
 
-  async function decline() {
+  async function declineOffer() {
     const { offer, status } = store.getState();
     if (status !== "pending") return;
-    dismiss();
+    dismissOffer();
     // If the request is lost, the offer expires on the server.
     await api.declineOffer(offer.id).catch(() => {});
     // An earlier accept that timed out may have reached the server first.
-    await deliveries.refresh();
+    await deliveries.refreshDelivery();
   }
 
-  function stop() {
-    refreshTask.stop();
-    dismiss();
+  function resetOffers() {
+    refreshTask.cancelRetry();
+    dismissOffer();
     lastOfferId = null;
   }
 
   deliveries.store.subscribe(({ serverDelivery }) => {
-    if (serverDelivery && serverDelivery.id === store.getState().offer?.delivery.id) dismiss();
+    if (serverDelivery && serverDelivery.id === store.getState().offer?.delivery.id) dismissOffer();
   });
 
   return {
     store,
     applyOffer,
     checkOfferId,
-    accept,
-    decline,
-    dismiss,
-    stop,
-    refresh: refreshTask.run,
+    acceptOffer,
+    declineOffer,
+    dismissOffer,
+    resetOffers,
+    refreshOffer: refreshTask.runTask,
     checkDeadline: expiryTimer.fireIfDue,
   };
 }

@@ -24,21 +24,21 @@ export async function writeJson(storage, key, value) {
 /** Creates a store whose state is kept in `storage` under `key`. Writes are serialized. */
 export function createPersistedStore(storage, key, initialState) {
   const store = createStore(() => initialState);
-  const execute = createSerialExecutor();
+  const enqueueOperation = createSerialExecutor();
 
-  async function restore() {
+  async function restoreState() {
     store.setState({ ...(await readJson(storage, key)) });
   }
 
   /** Applies `update` at once and then stores the state. A failed write keeps it in memory. */
   function setState(update) {
     store.setState(update);
-    return execute(() => writeJson(storage, key, store.getState()));
+    return enqueueOperation(() => writeJson(storage, key, store.getState()));
   }
 
   /** Applies `getUpdate(state)` only after it is stored. Rejects with `storage_failed`. */
   function commitState(getUpdate) {
-    return execute(async () => {
+    return enqueueOperation(async () => {
       const state = store.getState();
       const isStored = await writeJson(storage, key, { ...state, ...getUpdate(state) });
       if (!isStored) throw new AppError("storage_failed", `Cannot write storage key "${key}".`);
@@ -46,5 +46,5 @@ export function createPersistedStore(storage, key, initialState) {
     });
   }
 
-  return { ...store, restore, setState, commitState };
+  return { ...store, restoreState, setState, commitState };
 }

@@ -6,12 +6,12 @@ import { createTimer } from "./timer.js";
 
 export const FIRST_FIX_TIMEOUT_MS = 10 * SECOND_MS;
 
-/** Holds the phone's latest position, and watches the GPS while anything follows it. */
+/** Holds the phone's latest position, and watches the GPS while any caller retains the watch. */
 export function createPosition({ device: { location } }) {
   const store = createStore(() => ({ position: null }));
-  const execute = createSerialExecutor();
+  const enqueueOperation = createSerialExecutor();
   let updatedAtMs = 0;
-  let followerCount = 0;
+  let referenceCount = 0;
   let stopWatching = null;
 
   const getPosition = () => store.getState().position;
@@ -27,10 +27,10 @@ export function createPosition({ device: { location } }) {
     if (hasMoved) store.setState({ position });
   }
 
-  /** Starts or stops the watch to match the followers and the permission. Never prompts. */
+  /** Starts or stops the watch to match `referenceCount` and the permission. Never prompts. */
   function updateWatch() {
-    return execute(async () => {
-      const shouldWatch = followerCount > 0 && (await hasAccess());
+    return enqueueOperation(async () => {
+      const shouldWatch = referenceCount > 0 && (await hasAccess());
       if (shouldWatch) {
         stopWatching ??= await location.watchPosition(setPosition);
       } else {
@@ -41,25 +41,25 @@ export function createPosition({ device: { location } }) {
   }
 
   /** Keeps the position up to date in the foreground, until the returned function is called. */
-  function follow() {
-    followerCount += 1;
+  function retainWatch() {
+    referenceCount += 1;
     updateWatch();
     return () => {
-      followerCount -= 1;
+      referenceCount -= 1;
       updateWatch();
     };
   }
 
   async function waitForFix() {
     const timer = createTimer();
-    const timeout = new Promise((resolve) => timer.start(FIRST_FIX_TIMEOUT_MS, resolve));
+    const timeout = new Promise((resolve) => timer.startTimer(FIRST_FIX_TIMEOUT_MS, resolve));
     const fix = await Promise.race([location.getCurrentPosition().catch(() => null), timeout]);
-    timer.stop();
+    timer.stopTimer();
     return fix ?? getRecentPosition() ?? location.getLastKnownPosition(POSITION_TIMEOUT_MS);
   }
 
   /** Prompts for access if needed and returns a position. Rejects with a `location_*` code. */
-  async function locate() {
+  async function requestPosition() {
     const accessProblem = await location.requestAccess();
     if (accessProblem) throw new AppError(accessProblem, `No location access: ${accessProblem}.`);
     updateWatch();
@@ -78,7 +78,7 @@ export function createPosition({ device: { location } }) {
     getRecentPosition,
     setPosition,
     updateWatch,
-    follow,
-    locate,
+    retainWatch,
+    requestPosition,
   };
 }

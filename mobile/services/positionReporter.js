@@ -23,7 +23,7 @@ export function createPositionReporter({ api, position, tracking, onResponse }) 
 
   function scheduleReport(delayMs) {
     dueAtMs = Date.now() + delayMs;
-    timer.start(delayMs, () => {
+    timer.startTimer(delayMs, () => {
       scheduleReport(POSITION_INTERVAL_MS);
       sendPosition();
     });
@@ -38,17 +38,17 @@ export function createPositionReporter({ api, position, tracking, onResponse }) 
     await sendPosition();
   }
 
-  function start() {
+  function startReporting() {
     isRunning = true;
     scheduleReport(POSITION_INTERVAL_MS);
     // After a relaunch the server's timeout may be close, so the first fix is reported at once.
     if (!position.getPosition()) dueAtMs = 0;
   }
 
-  function stop() {
+  function stopReporting() {
     isRunning = false;
-    timer.stop();
+    timer.stopTimer();
   }
 
-  return { start, stop, reportIfDue };
+  return { startReporting, stopReporting, reportIfDue };
 }

@@ -28,10 +28,10 @@ export function createQueryCache({ device: { storage } }) {
     removeClient: () => storage.removeItem(STORAGE_KEY),
   };
 
-  async function restore() {
+  async function restoreCache() {
     await persistQueryClientRestore({ queryClient, persister, maxAge: Infinity });
     persistQueryClientSubscribe({ queryClient, persister, dehydrateOptions: DEHYDRATE_OPTIONS });
   }
 
-  return { queryClient, restore };
+  return { queryClient, restoreCache };
 }

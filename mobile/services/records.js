@@ -28,7 +28,7 @@ export function createRecords({ api, queryClient }) {
       queryKey: [ROOT_KEY, "withdrawal", withdrawalId],
       queryFn: () => api.getWithdrawal(withdrawalId),
     }),
-    invalidate: () => queryClient.invalidateQueries({ queryKey }),
+    invalidateQueries: () => queryClient.invalidateQueries({ queryKey }),
     refetchFailed: () =>
       queryClient.invalidateQueries({ queryKey, predicate: ({ state }) => state.error !== null }),
   };

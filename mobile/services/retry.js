@@ -14,17 +14,17 @@ export function calculateBackoffMs(failureCount) {
 
 /**
  * Wraps the idempotent `operation` so that it is repeated with backoff after a transient error.
- * `run` resolves when one attempt that started after the call has ended, even if it failed.
+ * `runTask` resolves when one attempt that started after the call has ended, even if it failed.
  */
 export function createRetryingTask(operation) {
-  const execute = createSerialExecutor();
+  const enqueueOperation = createSerialExecutor();
   const retryTimer = createTimer();
   let failureCount = 0;
   let queuedAttempt = null;
 
   async function runAttempt() {
     queuedAttempt = null;
-    retryTimer.stop();
+    retryTimer.stopTimer();
     try {
       await operation();
       failureCount = 0;
@@ -32,14 +32,14 @@ export function createRetryingTask(operation) {
       if (!(error instanceof AppError)) throw error;
       if (!isTransientError(error)) return;
       failureCount += 1;
-      retryTimer.start(calculateBackoffMs(failureCount), run);
+      retryTimer.startTimer(calculateBackoffMs(failureCount), runTask);
     }
   }
 
-  function run() {
-    queuedAttempt ??= execute(runAttempt);
+  function runTask() {
+    queuedAttempt ??= enqueueOperation(runAttempt);
     return queuedAttempt;
   }
 
-  return { run, stop: retryTimer.stop };
+  return { runTask, cancelRetry: retryTimer.stopTimer };
 }

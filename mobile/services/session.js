@@ -13,31 +13,34 @@ export function createSession({ device: { storage, secureStorage } }) {
   const isSignedIn = () => store.getState().status === "signed_in";
   const dismissEndedNotice = () => noticeStore.setState({ hasEnded: false });
 
-  async function clear() {
+  async function clearSession() {
     store.setState({ status: "signed_out", token: null });
-    // A token that cannot be removed is harmless: `restore` ignores it without a cached courier.
+    // A failure is harmless: `restoreSession` ignores a token without a cached courier.
     await secureStorage.removeItem(TOKEN_KEY).catch(() => {});
   }
 
   /** The iOS keychain outlives a reinstall, so a token counts only with `hasCachedCourier`. */
-  async function restore({ hasCachedCourier }) {
-    const [token] = await Promise.all([readJson(secureStorage, TOKEN_KEY), noticeStore.restore()]);
+  async function restoreSession({ hasCachedCourier }) {
+    const [token] = await Promise.all([
+      readJson(secureStorage, TOKEN_KEY),
+      noticeStore.restoreState(),
+    ]);
     if (token && hasCachedCourier) store.setState({ status: "signed_in", token });
-    else await clear();
+    else await clearSession();
   }
 
-  async function open(token) {
+  async function openSession(token) {
     await writeJson(secureStorage, TOKEN_KEY, token);
     dismissEndedNotice();
     store.setState({ status: "signed_in", token });
   }
 
   /** Ends the session on the courier's request, once `sendRequest` has ended it on the server. */
-  async function close(sendRequest) {
+  async function closeSession(sendRequest) {
     isClosing = true;
     try {
       await sendRequest();
-      await clear();
+      await clearSession();
     } catch (error) {
       // The server also closes the socket, which can end the session before the response arrives.
       if (isSignedIn()) throw error;
@@ -48,11 +51,11 @@ export function createSession({ device: { storage, secureStorage } }) {
 
   function handleUnauthorized() {
     noticeStore.setState({ hasEnded: !isClosing });
-    clear();
+    clearSession();
   }
 
-  /** Drops the token from memory only, so that the next `restore` resumes the session. */
-  function unload() {
+  /** Drops the token from memory only, so that the next `restoreSession` resumes the session. */
+  function unloadSession() {
     store.setState(store.getInitialState());
   }
 
@@ -61,10 +64,10 @@ export function createSession({ device: { storage, secureStorage } }) {
     noticeStore,
     getToken,
     isSignedIn,
-    restore,
-    open,
-    close,
-    unload,
+    restoreSession,
+    openSession,
+    closeSession,
+    unloadSession,
     handleUnauthorized,
     dismissEndedNotice,
   };

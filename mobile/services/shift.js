@@ -13,7 +13,7 @@ export function createShift(dependencies) {
   /** The response to a position report reveals the events that a dead socket has missed. */
   function handleReport({ isOnline, offerId }) {
     return Promise.all([
-      isOnline !== courier.getData().isOnline && courier.refresh(),
+      isOnline !== courier.getData().isOnline && courier.refreshData(),
       isOnline && alerts.rescheduleOfflineAlert(),
       offers.checkOfferId(offerId),
       deliveries.flushQueue(),
@@ -22,11 +22,11 @@ export function createShift(dependencies) {
 
   const setWorking = createChangeFilter((isWorking) => {
     if (isWorking) {
-      tracking.start();
-      reporter.start();
+      tracking.startTracking();
+      reporter.startReporting();
     } else {
-      reporter.stop();
-      tracking.stop();
+      reporter.stopReporting();
+      tracking.stopTracking();
     }
   });
 
@@ -53,7 +53,7 @@ export function createShift(dependencies) {
       // Checked first, so that a courier who cannot work is not asked for permissions.
       const refusal = getOnlineRefusal(courier.getData(), Date.now());
       if (refusal) throw new AppError(refusal, `The courier cannot go online: ${refusal}.`);
-      const { lat, lon } = await position.locate();
+      const { lat, lon } = await position.requestPosition();
       await alerts.requestPermission();
       store.setState({ phase: "sending" });
       await courier.setOnline({ isOnline: true, lat, lon });
@@ -93,6 +93,6 @@ export function createShift(dependencies) {
     dismissProblem,
     checkPermissions,
     reportPositionIfDue: reporter.reportIfDue,
-    stop: reporter.stop,
+    stopReporting: reporter.stopReporting,
   };
 }

@@ -13,7 +13,7 @@ export function createSync(services) {
     status(data) {
       courier.setData(data);
       // The phone's own changes cause no event, so a delayed event could otherwise undo one.
-      courier.refresh();
+      courier.refreshData();
     },
     delivery: deliveries.applyDelivery,
   };
@@ -27,36 +27,41 @@ export function createSync(services) {
       frameHandlers[type]?.(data);
     },
     // Some networks block only WebSockets, so an HTTP request decides whether the server is down.
-    onConnectFailure: courier.refresh,
+    onConnectFailure: courier.refreshData,
   });
 
   function refreshAll() {
     deliveries.flushQueue();
-    offers.refresh();
-    deliveries.refresh();
-    courier.refresh();
-    wallet.refresh();
+    offers.refreshOffer();
+    deliveries.refreshDelivery();
+    courier.refreshData();
+    wallet.refreshData();
     records.refetchFailed();
     uploads.retryInterrupted();
   }
 
-  function start() {
-    socket.open();
+  function startSync() {
+    socket.openSocket();
     refreshAll();
     language.syncToServer();
   }
 
   /** Catches up after the app or the network has come back. */
-  function resume() {
+  function resumeSync() {
     if (!session.isSignedIn()) return;
     socket.skipBackoff();
-    socket.probe();
+    socket.checkConnection();
     refreshAll();
   }
 
-  function stop() {
-    socket.close();
-    [courier, wallet, offers, deliveries, uploads, language].forEach((service) => service.stop());
+  function stopSync() {
+    socket.closeSocket();
+    courier.cancelRetry();
+    wallet.cancelRetry();
+    offers.resetOffers();
+    deliveries.cancelRetries();
+    uploads.abortUploads();
+    language.cancelRetry();
   }
 
   function checkDeadlines() {
@@ -65,12 +70,12 @@ export function createSync(services) {
   }
 
   wallet.subscribe((current, previous) => {
-    if (current && previous) records.invalidate();
+    if (current && previous) records.invalidateQueries();
   });
   // After one failed request, a pong clears the banner and a missing pong starts a reconnect.
   connectivity.store.subscribe(({ isConnected }) => {
-    if (!isConnected) socket.probe();
+    if (!isConnected) socket.checkConnection();
   });
 
-  return { start, resume, stop, checkDeadlines };
+  return { startSync, resumeSync, stopSync, checkDeadlines };
 }

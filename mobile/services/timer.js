@@ -2,26 +2,30 @@
 export function createTimer() {
   let pending = null;
 
-  function stop() {
+  function stopTimer() {
     clearTimeout(pending?.timeoutId);
     pending = null;
   }
 
-  function fire() {
+  function fireTimer() {
     const { callback } = pending;
-    stop();
+    stopTimer();
     callback();
   }
 
-  function start(delayMs, callback) {
-    stop();
-    pending = { callback, dueAtMs: Date.now() + delayMs, timeoutId: setTimeout(fire, delayMs) };
+  function startTimer(delayMs, callback) {
+    stopTimer();
+    pending = {
+      callback,
+      dueAtMs: Date.now() + delayMs,
+      timeoutId: setTimeout(fireTimer, delayMs),
+    };
   }
 
   /** Android pauses `setTimeout` in the background, so the location task calls this instead. */
   function fireIfDue() {
-    if (pending && Date.now() >= pending.dueAtMs) fire();
+    if (pending && Date.now() >= pending.dueAtMs) fireTimer();
   }
 
-  return { start, stop, fireIfDue };
+  return { startTimer, stopTimer, fireIfDue };
 }

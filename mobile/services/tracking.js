@@ -4,8 +4,8 @@ import { createSerialExecutor } from "./serialExecutor.js";
 /** Runs the location sources during a shift, and holds what currently limits them. */
 export function createTracking({ device: { location, appState }, i18n, position }) {
   const store = createStore(() => ({ trackingProblem: null, isForegroundOnly: false }));
-  const execute = createSerialExecutor();
-  let stopFollowing = null;
+  const enqueueOperation = createSerialExecutor();
+  let releaseWatch = null;
   let hasBackgroundUpdates = false;
 
   async function startBackgroundUpdates() {
@@ -23,8 +23,8 @@ export function createTracking({ device: { location, appState }, i18n, position 
 
   /** Checks location access, and restarts a source that has stopped. Returns true with access. */
   function checkSources() {
-    return execute(async () => {
-      if (!stopFollowing) return false;
+    return enqueueOperation(async () => {
+      if (!releaseWatch) return false;
       const trackingProblem = await location.checkAccess();
       if (trackingProblem !== store.getState().trackingProblem) {
         store.setState({ trackingProblem });
@@ -38,21 +38,21 @@ export function createTracking({ device: { location, appState }, i18n, position 
     });
   }
 
-  function start() {
-    stopFollowing ??= position.follow();
+  function startTracking() {
+    releaseWatch ??= position.retainWatch();
     return checkSources();
   }
 
   /** Also stops a background task that the system kept from an earlier launch. */
-  function stop() {
-    stopFollowing?.();
-    stopFollowing = null;
-    return execute(async () => {
+  function stopTracking() {
+    releaseWatch?.();
+    releaseWatch = null;
+    return enqueueOperation(async () => {
       hasBackgroundUpdates = false;
       store.setState(store.getInitialState());
       await location.stopBackgroundUpdates();
     });
   }
 
-  return { store, start, stop, checkSources };
+  return { store, startTracking, stopTracking, checkSources };
 }

@@ -6,31 +6,31 @@ import { createTimer } from "./timer.js";
 export const UPLOAD_STALL_TIMEOUT_MS = 2 * MINUTE_MS;
 
 /**
- * Tracks one upload and reports `{progress, error}` to `onChange`. `signal` aborts when `end` is
- * called or the upload stalls, and nothing is reported after that.
+ * Tracks one upload and reports `{progress, error}` to `onChange`. `signal` aborts when
+ * `endTransfer` is called or the upload stalls, and nothing is reported after that.
  */
 export function startTransfer(onChange) {
   const controller = new AbortController();
   const { signal } = controller;
   const stallTimer = createTimer();
 
-  function end(error = null) {
+  function endTransfer(error = null) {
     if (signal.aborted) return;
-    stallTimer.stop();
+    stallTimer.stopTimer();
     controller.abort();
     onChange({ progress: 0, error });
   }
 
   function handleStall() {
-    end(new AppError("timeout", `No upload progress for ${UPLOAD_STALL_TIMEOUT_MS} ms.`));
+    endTransfer(new AppError("timeout", `No upload progress for ${UPLOAD_STALL_TIMEOUT_MS} ms.`));
   }
 
   function onProgress(progress) {
     if (signal.aborted) return;
-    stallTimer.start(UPLOAD_STALL_TIMEOUT_MS, handleStall);
+    stallTimer.startTimer(UPLOAD_STALL_TIMEOUT_MS, handleStall);
     onChange({ progress, error: null });
   }
 
   onProgress(0);
-  return { signal, onProgress, end };
+  return { signal, onProgress, endTransfer };
 }

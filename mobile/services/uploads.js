@@ -23,23 +23,23 @@ export function createUploads({ device: { photos, storage }, api, courier }) {
   }
 
   async function uploadFile(kind, uri) {
-    transfers.get(kind)?.end();
+    transfers.get(kind)?.endTransfer();
     const transfer = startTransfer((status) => transferStore.setState({ [kind]: status }));
     transfers.set(kind, transfer);
-    const { signal, onProgress, end } = transfer;
+    const { signal, onProgress, endTransfer } = transfer;
     setFile(kind, { uri, isUploaded: false });
     try {
       const filePart = await photos.createFormPart(uri);
       courier.setDocument(await api.uploadDocument({ kind, filePart, signal, onProgress }));
       setFile(kind, { uri, isUploaded: true });
-      end();
+      endTransfer();
     } catch (error) {
-      end(error);
+      endTransfer(error);
     }
   }
 
   async function openPicker(kind, source) {
-    // Android may kill the app while the camera is open; `resume` then needs the slot.
+    // Android may kill the app while the camera is open; `resumeUploads` then needs the slot.
     await fileStore.setState({ pickingKind: kind });
     try {
       return await photos.pickPhoto({ source, isSelfie: kind === "selfie" });
@@ -70,7 +70,7 @@ export function createUploads({ device: { photos, storage }, api, courier }) {
   }
 
   /** Continues what an earlier launch left unfinished, and deletes the files that it uploaded. */
-  async function resume() {
+  async function resumeUploads() {
     const { files, pickingKind } = fileStore.getState();
     for (const [kind, { uri, isUploaded }] of Object.entries(files)) {
       if (isUploaded) setFile(kind, null);
@@ -79,22 +79,22 @@ export function createUploads({ device: { photos, storage }, api, courier }) {
     if (pickingKind) await recoverPickedPhoto(pickingKind);
   }
 
-  function retry(kind) {
+  function retryUpload(kind) {
     return uploadFile(kind, getFiles()[kind].uri);
   }
 
   function retryInterrupted() {
     for (const [kind, { error }] of Object.entries(transferStore.getState())) {
-      if (error && isTransientError(error)) retry(kind);
+      if (error && isTransientError(error)) retryUpload(kind);
     }
   }
 
-  function stop() {
-    transfers.forEach((transfer) => transfer.end());
+  function abortUploads() {
+    transfers.forEach((transfer) => transfer.endTransfer());
   }
 
-  function clear() {
-    stop();
+  function clearUploads() {
+    abortUploads();
     Object.keys(getFiles()).forEach((kind) => setFile(kind, null));
     fileStore.setState({ pickingKind: null });
     transferStore.setState({}, true);
@@ -103,8 +103,17 @@ export function createUploads({ device: { photos, storage }, api, courier }) {
   // After a submission the server has the photos, so the phone need not keep identity papers.
   courier.subscribe((current) => {
     const hasFiles = Object.keys(getFiles()).length > 0;
-    if (hasFiles && current && !isApplicationEditable(current.status)) clear();
+    if (hasFiles && current && !isApplicationEditable(current.status)) clearUploads();
   });
 
-  return { fileStore, transferStore, pickPhoto, resume, retry, retryInterrupted, stop, clear };
+  return {
+    fileStore,
+    transferStore,
+    pickPhoto,
+    resumeUploads,
+    retryUpload,
+    retryInterrupted,
+    abortUploads,
+    clearUploads,
+  };
 }

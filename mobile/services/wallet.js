@@ -22,7 +22,7 @@ export function createWallet({ device, api, queryClient }) {
       if (withdrawal) return withdrawal;
       throw error;
     } finally {
-      query.refresh();
+      query.refreshData();
     }
   }
 

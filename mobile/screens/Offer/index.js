@@ -16,8 +16,17 @@ const ENDED_STATUS_ICONS = { expired: "timer-off-outline", taken: "package-varia
 
 export function OfferSheet() {
   const { t } = useTranslation();
-  const { offer, status, deadlineMs, error, isVisible, hasEnded, accept, decline, dismiss } =
-    useOfferSheet();
+  const {
+    offer,
+    status,
+    deadlineMs,
+    error,
+    isVisible,
+    hasEnded,
+    acceptOffer,
+    declineOffer,
+    dismissOffer,
+  } = useOfferSheet();
   if (!offer) return null;
 
   return (
@@ -37,13 +46,13 @@ export function OfferSheet() {
       footer={
         <TapGuard resetKey={`${offer.id}:${hasEnded}`} style={styles.footer}>
           {hasEnded ? (
-            <Button label={t("common.continue")} variant="dark" onPress={() => dismiss()} />
+            <Button label={t("common.continue")} variant="dark" onPress={() => dismissOffer()} />
           ) : (
             <OfferActions
               isAccepting={status === "accepting"}
               error={error}
-              onAccept={accept}
-              onDecline={decline}
+              onAccept={acceptOffer}
+              onDecline={declineOffer}
             />
           )}
         </TapGuard>

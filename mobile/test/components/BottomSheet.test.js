@@ -9,9 +9,9 @@ import { renderWithServices } from "../support/renderWithServices.js";
 import { finishTransitions, performAction, pressButton } from "../support/userActions.js";
 
 function ConfirmButton({ onResult }) {
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const content = { title: "Sheet confirm", confirmLabel: "Yes" };
-  return <Button label="Ask" onPress={() => confirm(content).then(onResult)} />;
+  return <Button label="Ask" onPress={() => requestConfirmation(content).then(onResult)} />;
 }
 
 function Sheets({ store, onResult }) {

@@ -35,7 +35,7 @@ test("two calls of loadMore fetch the next page once", async () => {
 test("a wallet event refetches the visible list", async () => {
   const { server } = await renderList();
 
-  await act(async () => server.emit("wallet", buildWallet({ balanceGnf: 16_000 })));
+  await act(async () => server.emitEvent("wallet", buildWallet({ balanceGnf: 16_000 })));
 
   expect(server.getRequests(ROUTE)).toHaveLength(2);
 });
@@ -43,7 +43,7 @@ test("a wallet event refetches the visible list", async () => {
 test("a list on a hidden tab uses no data", async () => {
   const { server } = await renderList({ isFocused: false });
 
-  await act(async () => server.emit("wallet", buildWallet({ balanceGnf: 16_000 })));
+  await act(async () => server.emitEvent("wallet", buildWallet({ balanceGnf: 16_000 })));
 
   expect(server.getRequests(ROUTE)).toEqual([]);
 });

@@ -1,7 +1,7 @@
 import { SECOND_MS } from "@kolikry/domain";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { buildCourier, buildDelivery } from "../support/fixtures.js";
-import { pressWhenArmed } from "../support/pressWhenArmed.js";
+import { pressAfterTapGuard } from "../support/pressAfterTapGuard.js";
 import { renderApp } from "../support/renderApp.js";
 import { getButton } from "../support/userActions.js";
 import { advanceTime, getMapProps, setConnected } from "../support/workActions.js";
@@ -43,10 +43,10 @@ describe("each state", () => {
 describe("steps", () => {
   test("the buttons send the three steps in order", async () => {
     const { server } = await renderDelivery();
-    await pressWhenArmed("Arrived at pickup");
-    await pressWhenArmed("Picked up");
-    await pressWhenArmed("Delivered");
-    await pressWhenArmed("Confirm delivery");
+    await pressAfterTapGuard("Arrived at pickup");
+    await pressAfterTapGuard("Picked up");
+    await pressAfterTapGuard("Delivered");
+    await pressAfterTapGuard("Confirm delivery");
     expect(getSentSteps(server).map(({ step }) => step)).toEqual([
       "at_pickup",
       "picked_up",
@@ -56,7 +56,7 @@ describe("steps", () => {
 
   test("a double tap applies one step, although the next button has appeared", async () => {
     const { server } = await renderDelivery();
-    await pressWhenArmed("Arrived at pickup");
+    await pressAfterTapGuard("Arrived at pickup");
     await advanceTime(DOUBLE_TAP_INTERVAL_MS);
     await pressAtOnce("Picked up");
     expect(getSentSteps(server)).toMatchObject([{ step: "at_pickup" }]);
@@ -64,7 +64,7 @@ describe("steps", () => {
 
   test("a double tap on Delivered does not answer its confirmation", async () => {
     const { server } = await renderDelivery({ state: "picked_up" });
-    await pressWhenArmed("Delivered");
+    await pressAfterTapGuard("Delivered");
     await advanceTime(DOUBLE_TAP_INTERVAL_MS);
     await pressAtOnce("Confirm delivery");
     expect(getSentSteps(server)).toEqual([]);
@@ -72,14 +72,14 @@ describe("steps", () => {
 
   test("declining the confirmation of Delivered sends nothing", async () => {
     const { server } = await renderDelivery({ state: "picked_up" });
-    await pressWhenArmed("Delivered");
-    await pressWhenArmed("Not yet");
+    await pressAfterTapGuard("Delivered");
+    await pressAfterTapGuard("Not yet");
     expect(getSentSteps(server)).toEqual([]);
   });
 
   test("a step advances the screen without a network", async () => {
     await setConnected(await renderDelivery(), false);
-    await pressWhenArmed("Arrived at pickup");
+    await pressAfterTapGuard("Arrived at pickup");
     expect(screen.getByRole("progressbar")).toHaveAccessibleName("Step 2 of 3: Parcel");
     expect(screen.getByText(/1 step to send/)).toBeOnTheScreen();
   });
@@ -87,7 +87,7 @@ describe("steps", () => {
   test("a step that cannot be stored is reported and not applied", async () => {
     const { device } = await renderDelivery();
     device.storage.setItem = () => Promise.reject(new Error("ENOSPC"));
-    await pressWhenArmed("Arrived at pickup");
+    await pressAfterTapGuard("Arrived at pickup");
     expect(screen.getByText(/storage is full/)).toBeOnTheScreen();
     expect(screen.getByText("Arrived at pickup")).toBeOnTheScreen();
   });
@@ -96,25 +96,25 @@ describe("steps", () => {
 describe("a problem", () => {
   test("cancels the delivery with the confirmed reason", async () => {
     const { server } = await renderDelivery();
-    await pressWhenArmed("Problem");
-    await pressWhenArmed("Merchant closed");
-    await pressWhenArmed("Cancel delivery");
+    await pressAfterTapGuard("Problem");
+    await pressAfterTapGuard("Merchant closed");
+    await pressAfterTapGuard("Cancel delivery");
     expect(getSentSteps(server)).toMatchObject([{ step: "cancelled", reason: "merchant_closed" }]);
   });
 
   test("changes nothing unless it is confirmed", async () => {
     const { server } = await renderDelivery();
-    await pressWhenArmed("Problem");
-    await pressWhenArmed("Merchant closed");
-    await pressWhenArmed("Keep delivering");
+    await pressAfterTapGuard("Problem");
+    await pressAfterTapGuard("Merchant closed");
+    await pressAfterTapGuard("Keep delivering");
     await advanceTime(SECOND_MS);
     expect(getSentSteps(server)).toEqual([]);
   });
 
   test("after pickup warns that the parcel must go back", async () => {
     await renderDelivery({ state: "picked_up" });
-    await pressWhenArmed("Problem");
-    await pressWhenArmed("Customer unreachable");
+    await pressAfterTapGuard("Problem");
+    await pressAfterTapGuard("Customer unreachable");
     expect(await screen.findByText(/won’t earn anything.*take the parcel back/)).toBeOnTheScreen();
   });
 });
@@ -124,14 +124,14 @@ test.each([
   ["Call the customer", "tel:+224664000002"],
 ])("%s dials %s", async (name, expectedLink) => {
   const { device } = await renderDelivery();
-  await pressWhenArmed(name);
+  await pressAfterTapGuard(name);
   expect(device.links.opened).toEqual([expectedLink]);
 });
 
 test("the number is shown when the dialer does not open", async () => {
   const { device } = await renderDelivery();
   device.links.callPhone = async () => false;
-  await pressWhenArmed("Call the customer");
+  await pressAfterTapGuard("Call the customer");
   expect(screen.getByText(/Dial \+224 664 00 00 02/)).toBeOnTheScreen();
 });
 

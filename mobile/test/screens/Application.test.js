@@ -137,7 +137,7 @@ describe("the form", () => {
 describe("a document slot", () => {
   test("shows the upload's progress", async () => {
     const { server } = await renderStep(3);
-    server.hold(UPLOAD_ROUTE);
+    server.holdResponses(UPLOAD_ROUTE);
     await pressButton("ID document: Gallery");
     await performAction(() => server.getRequests(UPLOAD_ROUTE)[0].reportProgress(0.64));
     expect(screen.getByText("Uploading… 64%")).toBeOnTheScreen();
@@ -145,9 +145,9 @@ describe("a document slot", () => {
 
   test("retries a failed upload without a new photo", async () => {
     const { server, device } = await renderStep(3);
-    server.refuse(UPLOAD_ROUTE, "service_unavailable");
+    server.refuseRequests(UPLOAD_ROUTE, "service_unavailable");
     await pressButton("Your photo: Camera");
-    server.restore(UPLOAD_ROUTE);
+    server.restoreRoute(UPLOAD_ROUTE);
     await pressButton("Your photo: Try again");
     expect(screen.getByText("Uploaded")).toBeOnTheScreen();
     expect(device.photos.requests).toHaveLength(1);
@@ -221,7 +221,7 @@ describe("Submit", () => {
 
   test("is refused while a replacement photo is uploading", async () => {
     const { server } = await renderStep(3, { documents: ALL_DOCUMENTS });
-    server.hold(UPLOAD_ROUTE);
+    server.holdResponses(UPLOAD_ROUTE);
     await pressButton("ID document: Replace");
     await pressButton("ID document: Camera");
     await pressButton("Submit");
@@ -230,10 +230,10 @@ describe("Submit", () => {
 
   test("shows a failure and can be repeated", async () => {
     const { server } = await renderStep(3, { documents: ALL_DOCUMENTS });
-    server.fail(SUBMIT_ROUTE, "timeout");
+    server.failRequests(SUBMIT_ROUTE, "timeout");
     await pressButton("Submit");
     expect(screen.getByText("The network is too slow. Try again.")).toBeOnTheScreen();
-    server.restore(SUBMIT_ROUTE);
+    server.restoreRoute(SUBMIT_ROUTE);
     await pressButton("Submit");
     expect(screen.getByText("Under review")).toBeOnTheScreen();
   });
@@ -247,7 +247,7 @@ describe("Submit", () => {
 
   test("returns to the date when only the server's clock finds the licence expired", async () => {
     const { server } = await renderStep(3, { documents: ALL_DOCUMENTS });
-    server.refuse(SUBMIT_ROUTE, "licence_expired");
+    server.refuseRequests(SUBMIT_ROUTE, "licence_expired");
     await pressButton("Submit");
     expect(screen.getByText(/This licence has expired/)).toBeOnTheScreen();
   });

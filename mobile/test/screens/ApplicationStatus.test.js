@@ -29,7 +29,7 @@ beforeEach(() => jest.useFakeTimers());
 describe("a pending application", () => {
   test("an approval shows at once and leads to Home", async () => {
     const { server } = await renderApp({ courier: PENDING_COURIER });
-    await performAction(() => server.emit("status", buildCourier()));
+    await performAction(() => server.emitEvent("status", buildCourier()));
     await pressButton("Start delivering");
     expect(screen.getByRole("tab", { name: "Home" })).toBeSelected();
   });
@@ -37,7 +37,7 @@ describe("a pending application", () => {
   test("a rejection shows even while the courier explores the tabs", async () => {
     const { server } = await renderApp({ courier: PENDING_COURIER });
     await pressButton("Explore the app");
-    await performAction(() => server.emit("status", REJECTED_COURIER));
+    await performAction(() => server.emitEvent("status", REJECTED_COURIER));
     expect(getButton("Fix and resubmit")).toBeOnTheScreen();
   });
 
@@ -58,7 +58,7 @@ describe("a pending application", () => {
 
   test("a failed pull says why and keeps the status", async () => {
     const { server } = await renderApp({ courier: PENDING_COURIER });
-    server.fail("GET /courier", "timeout");
+    server.failRequests("GET /courier", "timeout");
     await pullToRefresh();
     expect(screen.getByText("The network is too slow. Try again.")).toBeOnTheScreen();
     expect(screen.getByText("Under review")).toBeOnTheScreen();

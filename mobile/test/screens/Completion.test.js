@@ -1,7 +1,7 @@
 import { formatShortId } from "@kolikry/domain";
 import { act, screen } from "@testing-library/react-native";
 import { buildCourier, buildDelivery, buildWallet } from "../support/fixtures.js";
-import { pressWhenArmed } from "../support/pressWhenArmed.js";
+import { pressAfterTapGuard } from "../support/pressAfterTapGuard.js";
 import { renderApp } from "../support/renderApp.js";
 import { finishTransitions } from "../support/userActions.js";
 import { getMapProps, setConnected } from "../support/workActions.js";
@@ -15,14 +15,14 @@ function renderDelivery(state) {
 }
 
 async function confirmDelivery() {
-  await pressWhenArmed("Delivered");
-  await pressWhenArmed("Confirm delivery");
+  await pressAfterTapGuard("Delivered");
+  await pressAfterTapGuard("Confirm delivery");
 }
 
 async function reportProblem(reasonLabel) {
-  await pressWhenArmed("Problem");
-  await pressWhenArmed(reasonLabel);
-  await pressWhenArmed("Cancel delivery");
+  await pressAfterTapGuard("Problem");
+  await pressAfterTapGuard(reasonLabel);
+  await pressAfterTapGuard("Cancel delivery");
   await finishTransitions();
 }
 
@@ -33,7 +33,7 @@ function cancelAsReviewer(server) {
     cancelReason: "reviewer_cancelled",
   };
   return act(async () =>
-    server.emit("delivery", { ...server.state.activeDelivery, ...cancellation }),
+    server.emitEvent("delivery", { ...server.state.activeDelivery, ...cancellation }),
   );
 }
 
@@ -50,7 +50,7 @@ describe("a completed delivery", () => {
 
   test("shows the new balance, and never the old one", async () => {
     const { server } = await renderDelivery("picked_up");
-    const releaseWallet = server.hold("GET /wallet");
+    const releaseWallet = server.holdResponses("GET /wallet");
     await confirmDelivery();
     expect(screen.queryByText("126 000 GNF")).toBeNull();
     await act(async () => releaseWallet());
@@ -69,7 +69,7 @@ describe("a completed delivery", () => {
   test("leads back to Home, still online", async () => {
     await renderDelivery("picked_up");
     await confirmDelivery();
-    await pressWhenArmed("Continue");
+    await pressAfterTapGuard("Continue");
     expect(screen.getByText("You are online")).toBeOnTheScreen();
   });
 });
@@ -85,7 +85,7 @@ describe("a problem", () => {
   test("after pickup gives the merchant's address and number for the return", async () => {
     const { device } = await renderDelivery("picked_up");
     await reportProblem("Customer unreachable");
-    await pressWhenArmed("Call the merchant");
+    await pressAfterTapGuard("Call the merchant");
     expect(screen.getByText("Taouyah, en face du marché")).toBeOnTheScreen();
     expect(device.links.opened).toEqual(["tel:+224621000001"]);
   });
@@ -101,8 +101,8 @@ describe("a problem", () => {
   test("after pickup leads to Home once the return is confirmed", async () => {
     await renderDelivery("picked_up");
     await reportProblem("Customer unreachable");
-    await pressWhenArmed("Parcel returned");
-    await pressWhenArmed("Yes, it’s returned");
+    await pressAfterTapGuard("Parcel returned");
+    await pressAfterTapGuard("Yes, it’s returned");
     expect(screen.getByRole("switch")).toBeOnTheScreen();
   });
 });
@@ -112,7 +112,7 @@ describe("a cancellation by operations", () => {
     const { server, device } = await renderDelivery("accepted");
     const reference = formatShortId(server.state.activeDelivery.id);
     await cancelAsReviewer(server);
-    await pressWhenArmed("Contact support");
+    await pressAfterTapGuard("Contact support");
     expect(device.mail.drafts[0].subject).toContain(reference);
   });
 
@@ -126,9 +126,9 @@ describe("a cancellation by operations", () => {
 
 test("a refused step is explained before the delivery reopens at the server's state", async () => {
   const { server } = await renderDelivery("accepted");
-  server.refuse("POST /deliveries/:id/step", "invalid_step");
-  await pressWhenArmed("Arrived at pickup");
+  server.refuseRequests("POST /deliveries/:id/step", "invalid_step");
+  await pressAfterTapGuard("Arrived at pickup");
   expect(screen.getByText("Step refused")).toBeOnTheScreen();
-  await pressWhenArmed("Continue");
+  await pressAfterTapGuard("Continue");
   expect(screen.getByText("Arrived at pickup")).toBeOnTheScreen();
 });

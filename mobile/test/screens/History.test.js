@@ -28,7 +28,7 @@ const buildTwoPages = () =>
   Array.from({ length: DEFAULT_PAGE_SIZE + 1 }, () => buildEndedDelivery());
 
 function refuseNextPages({ server }) {
-  server.respond(ROUTE, (request) => {
+  server.overrideRoute(ROUTE, (request) => {
     if (request.query.cursor) throw new Refusal("service_unavailable");
     return ROUTE_HANDLERS[ROUTE](server.state, request);
   });
@@ -114,26 +114,28 @@ describe("the history", () => {
   test("retries a next page that failed", async () => {
     const deliveries = buildTwoPages();
     const { server } = await renderHistory({ deliveries, prepare: refuseNextPages });
-    server.restore(ROUTE);
+    server.restoreRoute(ROUTE);
     await pressButton("Try again");
     expect(getList().props.data.at(-1).key).toBe(deliveries.at(-1).id);
   });
 
   test("shows a skeleton on first load", async () => {
-    await renderHistory({ prepare: ({ server }) => void server.hold(ROUTE) });
+    await renderHistory({ prepare: ({ server }) => void server.holdResponses(ROUTE) });
     expect(screen.getByLabelText("Loading")).toBeOnTheScreen();
   });
 
   test("loads on a retry after a timeout", async () => {
-    const app = await renderHistory({ prepare: ({ server }) => server.fail(ROUTE, "timeout") });
-    app.server.restore(ROUTE);
+    const app = await renderHistory({
+      prepare: ({ server }) => server.failRequests(ROUTE, "timeout"),
+    });
+    app.server.restoreRoute(ROUTE);
     await pressButton("Try again");
     expect(getButton(MERCHANT_NAME)).toBeOnTheScreen();
   });
 
   test("keeps its rows when a refresh fails", async () => {
     const { server } = await renderHistory();
-    server.fail(ROUTE, "timeout");
+    server.failRequests(ROUTE, "timeout");
     await pullToRefresh();
     expect(screen.getByText("List not updated")).toBeOnTheScreen();
     expect(getButton(MERCHANT_NAME)).toBeOnTheScreen();
@@ -177,9 +179,9 @@ describe("a delivery's detail", () => {
 
   test("loads on a retry after a timeout", async () => {
     const { server } = await renderHistory();
-    server.fail("GET /deliveries/:id", "timeout");
+    server.failRequests("GET /deliveries/:id", "timeout");
     await pressButton(MERCHANT_NAME);
-    server.restore("GET /deliveries/:id");
+    server.restoreRoute("GET /deliveries/:id");
     await pressButton("Try again");
     expect(screen.getByText("Completed")).toBeOnTheScreen();
   });

@@ -2,7 +2,7 @@ import { addDays, CONAKRY_CENTER, toConakryDate } from "@kolikry/domain";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
 import { buildCourier, buildWallet } from "../support/fixtures.js";
-import { pressWhenArmed } from "../support/pressWhenArmed.js";
+import { pressAfterTapGuard } from "../support/pressAfterTapGuard.js";
 import { renderApp } from "../support/renderApp.js";
 import { getMapProps, setConnected } from "../support/workActions.js";
 
@@ -51,16 +51,16 @@ describe("the online switch", () => {
 
   test("offers a retry after a server error", async () => {
     const { server } = await renderApp();
-    server.refuse("POST /courier/online", "internal_error");
+    server.refuseRequests("POST /courier/online", "internal_error");
     await pressSwitch();
-    server.restore("POST /courier/online");
-    await pressWhenArmed("Try again");
+    server.restoreRoute("POST /courier/online");
+    await pressAfterTapGuard("Try again");
     expect(getSwitch()).toBeChecked();
   });
 
   test("refuses a courier whose account is under review", async () => {
     await renderApp({ courier: buildCourier({ status: "pending" }) });
-    await pressWhenArmed("Explore the app");
+    await pressAfterTapGuard("Explore the app");
     await pressSwitch();
     expect(screen.getByText(/account under review/)).toBeOnTheScreen();
     expect(getSwitch()).not.toBeChecked();
@@ -74,7 +74,7 @@ describe("the online switch", () => {
     const { device } = await renderApp();
     device.location.problem = problem;
     await pressSwitch();
-    await pressWhenArmed(buttonName);
+    await pressAfterTapGuard(buttonName);
     expect(getSwitch()).not.toBeChecked();
     expect(device.links.opened).toEqual([expectedLink]);
   });
@@ -106,14 +106,14 @@ describe("notices", () => {
 
   test("a position timeout leads to the battery guide for the platform", async () => {
     await renderApp({ courier: buildCourier({ offlineReason: "position_timeout" }) });
-    await pressWhenArmed("Fix battery settings");
+    await pressAfterTapGuard("Fix battery settings");
     const expectedText = Platform.select({ android: /Tecno, Infinix and Itel/, ios: /iPhone/ });
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
 
   test("an expiring licence leads to a prepared support mail", async () => {
     const { device } = await renderApp({ courier: buildCourier({ licenceExpiry: getDateIn(10) }) });
-    await pressWhenArmed("Send my new licence");
+    await pressAfterTapGuard("Send my new licence");
     expect(device.mail.drafts).toMatchObject([{ subject: "Renewed driving licence" }]);
   });
 
@@ -121,7 +121,7 @@ describe("notices", () => {
     const { server } = await renderApp({ courier: buildCourier({ licenceExpiry: getDateIn(-1) }) });
     await pressSwitch();
     expect(screen.getByText("Your licence has expired")).toBeOnTheScreen();
-    await act(async () => server.emit("status", buildCourier()));
+    await act(async () => server.emitEvent("status", buildCourier()));
     expect(screen.queryByText("Your licence has expired")).toBeNull();
   });
 });
@@ -130,14 +130,16 @@ describe("today's earnings", () => {
   test("follow wallet events", async () => {
     const { server } = await renderApp();
     const today = { date: getDateIn(0), earnedGnf: 64_500, completedCount: 4 };
-    await act(async () => server.emit("wallet", buildWallet({ today })));
+    await act(async () => server.emitEvent("wallet", buildWallet({ today })));
     expect(screen.getByRole("button", { name: /Today · 4 deliveries/ })).toHaveTextContent(
       /64 500 GNF/,
     );
   });
 
   test("show no amount when the wallet cannot load", async () => {
-    await renderApp({ prepare: ({ server }) => server.refuse("GET /wallet", "internal_error") });
+    await renderApp({
+      prepare: ({ server }) => server.refuseRequests("GET /wallet", "internal_error"),
+    });
     expect(screen.getByText("See my earnings")).toBeOnTheScreen();
   });
 });
@@ -161,7 +163,7 @@ describe("the map", () => {
   test("returns to the courier on request", async () => {
     await renderApp();
     fireEvent(screen.getByTestId("map"), "pan");
-    await pressWhenArmed("Recentre the map");
+    await pressAfterTapGuard("Recentre the map");
     const { bounds } = getMapProps();
     expect((bounds.east + bounds.west) / 2).toBeCloseTo(CONAKRY_CENTER.lon, 5);
   });

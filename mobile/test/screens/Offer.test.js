@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { AccessibilityInfo, Modal } from "react-native";
 import { COLORS } from "../../constants/theme.js";
 import { buildCourier, buildOffer } from "../support/fixtures.js";
-import { pressWhenArmed } from "../support/pressWhenArmed.js";
+import { pressAfterTapGuard } from "../support/pressAfterTapGuard.js";
 import { renderApp } from "../support/renderApp.js";
 import { getButton } from "../support/userActions.js";
 import { advanceTime, getMapProps } from "../support/workActions.js";
@@ -11,7 +11,8 @@ import { advanceTime, getMapProps } from "../support/workActions.js";
 const ACCEPT_ROUTE = "POST /offers/:id/accept";
 const DECLINE_ROUTE = "POST /offers/:id/decline";
 
-const emitOffer = (server, offer = buildOffer()) => act(async () => server.emit("offer", offer));
+const emitOffer = (server, offer = buildOffer()) =>
+  act(async () => server.emitEvent("offer", offer));
 
 async function renderOffer(offer) {
   const app = await renderApp({ courier: buildCourier({ isOnline: true }) });
@@ -103,13 +104,13 @@ describe("the countdown", () => {
 describe("answering", () => {
   test("Accept opens the active delivery", async () => {
     await renderOffer();
-    await pressWhenArmed("Accept");
+    await pressAfterTapGuard("Accept");
     expect(await screen.findByText("Arrived at pickup")).toBeOnTheScreen();
   });
 
   test("Decline tells the server and closes the sheet", async () => {
     const { server } = await renderOffer();
-    await pressWhenArmed("Decline");
+    await pressAfterTapGuard("Decline");
     await advanceTime(SECOND_MS);
     expect(server.getRequests(DECLINE_ROUTE)).toHaveLength(1);
     expect(screen.queryByRole("timer")).toBeNull();
@@ -117,23 +118,23 @@ describe("answering", () => {
 
   test("both buttons are unavailable while the accept is in flight", async () => {
     const { server } = await renderOffer();
-    server.hold(ACCEPT_ROUTE);
-    await pressWhenArmed("Accept");
+    server.holdResponses(ACCEPT_ROUTE);
+    await pressAfterTapGuard("Accept");
     expect(getButton("Accept")).toBeBusy();
     expect(getButton("Decline")).toBeDisabled();
   });
 
   test("an offer that another courier took is reported as no longer available", async () => {
     const { server } = await renderOffer();
-    server.refuse(ACCEPT_ROUTE, "offer_taken");
-    await pressWhenArmed("Accept");
+    server.refuseRequests(ACCEPT_ROUTE, "offer_taken");
+    await pressAfterTapGuard("Accept");
     expect(screen.getByText("Delivery no longer available")).toBeOnTheScreen();
   });
 
   test("a failed accept is explained and can be repeated", async () => {
     const { server } = await renderOffer();
-    server.fail(ACCEPT_ROUTE, "timeout");
-    await pressWhenArmed("Accept");
+    server.failRequests(ACCEPT_ROUTE, "timeout");
+    await pressAfterTapGuard("Accept");
     expect(screen.getByText(/too slow/)).toBeOnTheScreen();
     expect(getButton("Accept")).toBeEnabled();
   });

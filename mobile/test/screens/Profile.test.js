@@ -90,7 +90,7 @@ describe("the Mobile Money account", () => {
 
   test("a failed save is shown and keeps the number", async () => {
     const { server } = await renderProfileRow("Orange Money");
-    server.fail("PUT /courier", "timeout");
+    server.failRequests("PUT /courier", "timeout");
     await enterText(NUMBER_LABEL, "611001122");
     await pressButton("Save");
     expect(screen.getByText("The network is too slow. Try again.")).toBeOnTheScreen();
@@ -121,9 +121,9 @@ describe("signing out", () => {
 
   test("can be retried after a timeout", async () => {
     const { server } = await renderProfileRow("Sign out");
-    server.fail(SIGN_OUT_ROUTE, "timeout");
+    server.failRequests(SIGN_OUT_ROUTE, "timeout");
     await pressButton("Sign me out");
-    server.restore(SIGN_OUT_ROUTE);
+    server.restoreRoute(SIGN_OUT_ROUTE);
     await pressButton("Try again");
     expect(getButton("Start")).toBeOnTheScreen();
   });
@@ -167,7 +167,7 @@ describe("deleting the account", () => {
 
   test("explains a refusal by the server", async () => {
     const { server } = await promptDeletion();
-    server.refuse(DELETE_ROUTE, "delivery_active");
+    server.refuseRequests(DELETE_ROUTE, "delivery_active");
     await pressButton("Delete for good");
     expect(screen.getByText(/Your last delivery has not reached Kolikry/)).toBeOnTheScreen();
   });

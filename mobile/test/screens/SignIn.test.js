@@ -68,7 +68,7 @@ describe("Phone entry", () => {
 
   test("a second tap while sending requests no second code", async () => {
     const { server } = await renderPhoneEntry();
-    server.hold(CODE_ROUTE);
+    server.holdResponses(CODE_ROUTE);
     await sendCode();
     await pressButton("Send code");
     expect(server.getRequests(CODE_ROUTE)).toHaveLength(1);
@@ -76,14 +76,14 @@ describe("Phone entry", () => {
 
   test("a rate limit says how long to wait", async () => {
     const { server } = await renderPhoneEntry();
-    server.refuse(CODE_ROUTE, "rate_limited", { retryAfterSeconds: 1441 });
+    server.refuseRequests(CODE_ROUTE, "rate_limited", { retryAfterSeconds: 1441 });
     await sendCode();
     expect(screen.getByText("Too many requests. Try again in 25 min.")).toBeOnTheScreen();
   });
 
   test("an SMS failure offers support", async () => {
     const { server, device } = await renderPhoneEntry();
-    server.refuse(CODE_ROUTE, "sms_unavailable");
+    server.refuseRequests(CODE_ROUTE, "sms_unavailable");
     await sendCode();
     await pressButton("Contact support");
     expect(device.mail.drafts).toHaveLength(1);
@@ -91,7 +91,7 @@ describe("Phone entry", () => {
 
   test("a code sent a moment ago can still be entered", async () => {
     const { server } = await renderPhoneEntry();
-    server.refuse(CODE_ROUTE, "resend_too_soon", { retryAfterSeconds: 42 });
+    server.refuseRequests(CODE_ROUTE, "resend_too_soon", { retryAfterSeconds: 42 });
     await sendCode();
     expect(screen.getByText("Resend the code in 0:42")).toBeOnTheScreen();
   });
@@ -126,7 +126,7 @@ describe("Code entry", () => {
 
   test("a wrong code is cleared, with the remaining attempts", async () => {
     const { server } = await renderCodeEntry();
-    server.refuse(VERIFY_ROUTE, "invalid_code", { remainingAttemptCount: 4 });
+    server.refuseRequests(VERIFY_ROUTE, "invalid_code", { remainingAttemptCount: 4 });
     await enterText(CODE_LABEL, "000000");
     expect(screen.getByText("Wrong code. 4 attempts left.")).toBeOnTheScreen();
     expect(screen.getByLabelText(CODE_LABEL)).toHaveDisplayValue("");
@@ -134,9 +134,9 @@ describe("Code entry", () => {
 
   test("after a timeout, Continue retries the same code", async () => {
     const { server } = await renderCodeEntry();
-    server.fail(VERIFY_ROUTE, "timeout");
+    server.failRequests(VERIFY_ROUTE, "timeout");
     await enterText(CODE_LABEL, VALID_CODE);
-    server.restore(VERIFY_ROUTE);
+    server.restoreRoute(VERIFY_ROUTE);
     await pressButton("Continue");
     expect(screen.getByRole("tab", { name: "Home" })).toBeSelected();
   });
@@ -148,11 +148,11 @@ describe("Code entry", () => {
   ])("after %s %j, a new code signs in", async (errorCode, details) => {
     const { server } = await renderCodeEntry();
     await advanceTime(CODE_RESEND_DELAY_MS);
-    server.refuse(VERIFY_ROUTE, errorCode, details);
+    server.refuseRequests(VERIFY_ROUTE, errorCode, details);
     await enterText(CODE_LABEL, "000000");
     expect(screen.getByRole("alert")).toHaveTextContent(/Ask for a new/);
 
-    server.restore(VERIFY_ROUTE);
+    server.restoreRoute(VERIFY_ROUTE);
     await pressButton("Resend the code");
     await enterText(CODE_LABEL, VALID_CODE);
     expect(screen.getByRole("tab", { name: "Home" })).toBeSelected();

@@ -74,7 +74,7 @@ describe("the wallet", () => {
 
   test("follows a wallet event", async () => {
     const { server } = await renderWallet();
-    await performAction(() => server.emit("wallet", buildWallet({ balanceGnf: 16_000 })));
+    await performAction(() => server.emitEvent("wallet", buildWallet({ balanceGnf: 16_000 })));
     expect(getBalance()).toHaveTextContent(/16 000 GNF/);
   });
 
@@ -97,15 +97,15 @@ describe("the wallet", () => {
   });
 
   test("shows a skeleton on first load", async () => {
-    await renderWallet({ prepare: ({ server }) => void server.hold("GET /wallet") });
+    await renderWallet({ prepare: ({ server }) => void server.holdResponses("GET /wallet") });
     expect(screen.getByLabelText("Loading")).toBeOnTheScreen();
   });
 
   test("loads on a retry after a timeout", async () => {
     const app = await renderWallet({
-      prepare: ({ server }) => server.fail("GET /wallet", "timeout"),
+      prepare: ({ server }) => server.failRequests("GET /wallet", "timeout"),
     });
-    app.server.restore("GET /wallet");
+    app.server.restoreRoute("GET /wallet");
     await pressButton("Try again");
     expect(getBalance()).toHaveTextContent(/0 GNF/);
   });
@@ -152,7 +152,7 @@ describe("the transaction list", () => {
 
   test("reports a failure instead of an empty wallet", async () => {
     await renderWallet({
-      prepare: ({ server }) => server.fail("GET /wallet/transactions", "timeout"),
+      prepare: ({ server }) => server.failRequests("GET /wallet/transactions", "timeout"),
     });
     expect(screen.getByText("Transactions not updated")).toBeOnTheScreen();
     expect(screen.queryByText("No earnings yet")).toBeNull();
@@ -194,7 +194,7 @@ describe("a withdrawal's detail", () => {
     });
     await pressButton("Withdrawal pending");
     server.state.withdrawals = [{ ...withdrawal, state: "paid", claimedAt: NOW, settledAt: NOW }];
-    await performAction(() => server.emit("wallet", buildWallet()));
+    await performAction(() => server.emitEvent("wallet", buildWallet()));
     expect(screen.getByText("Money sent")).toBeOnTheScreen();
   });
 

@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import { buildWallet, buildWithdrawal } from "../support/fixtures.js";
-import { pressWhenArmed } from "../support/pressWhenArmed.js";
+import { pressAfterTapGuard } from "../support/pressAfterTapGuard.js";
 import { renderApp } from "../support/renderApp.js";
 import {
   enterText,
@@ -25,7 +25,7 @@ async function renderForm(walletOverrides) {
 async function submitWithdrawal() {
   await enterText(AMOUNT_LABEL, "10000");
   await pressButton("Withdraw 10 000 GNF");
-  await pressWhenArmed("Confirm withdrawal");
+  await pressAfterTapGuard("Confirm withdrawal");
   await finishTransitions();
 }
 
@@ -100,7 +100,7 @@ describe("a withdrawal request", () => {
     const { server } = await renderForm();
     await pressButton("20 000");
     await pressButton("Withdraw 20 000 GNF");
-    await pressWhenArmed("Cancel");
+    await pressAfterTapGuard("Cancel");
     await finishTransitions();
     expect(server.getRequests(ROUTE)).toEqual([]);
   });
@@ -114,7 +114,7 @@ describe("a withdrawal request", () => {
 
   test("keeps the form and gives the cause after a timeout", async () => {
     const { server } = await renderForm();
-    server.fail(ROUTE, "timeout");
+    server.failRequests(ROUTE, "timeout");
     await submitWithdrawal();
     expect(screen.getByText("The network is too slow. Try again.")).toBeOnTheScreen();
     expect(getButton("Withdraw 10 000 GNF")).toBeEnabled();
@@ -129,10 +129,10 @@ describe("a withdrawal request", () => {
 
   test("stays in progress when its wallet event precedes the response", async () => {
     const { server } = await renderForm();
-    server.hold(ROUTE);
+    server.holdResponses(ROUTE);
     await submitWithdrawal();
     await performAction(() =>
-      server.emit("wallet", buildWallet({ openWithdrawal: buildWithdrawal() })),
+      server.emitEvent("wallet", buildWallet({ openWithdrawal: buildWithdrawal() })),
     );
     expect(getButton("Withdraw 10 000 GNF")).toBeBusy();
   });

@@ -13,10 +13,10 @@ async function startShift() {
 
 test("an offer rings until it is answered", async () => {
   const { server, device, services } = await startShift();
-  server.emit("offer", buildOffer());
+  server.emitEvent("offer", buildOffer());
   expect(device.ringer.isRinging).toBe(true);
 
-  await services.offers.decline();
+  await services.offers.declineOffer();
 
   expect(device.ringer.isRinging).toBe(false);
 });
@@ -24,7 +24,7 @@ test("an offer rings until it is answered", async () => {
 test("an offer in the foreground shows no notification", async () => {
   const { server, device } = await startShift();
 
-  server.emit("offer", buildOffer());
+  server.emitEvent("offer", buildOffer());
 
   expect(device.notifications.visible.size).toBe(0);
 });
@@ -33,7 +33,7 @@ test("an offer in the background shows a notification with its earning", async (
   const { server, device } = await startShift();
   device.appState.setActive(false);
 
-  server.emit("offer", buildOffer());
+  server.emitEvent("offer", buildOffer());
 
   expect(device.notifications.visible.get("offer").title).toBe(
     "New delivery · 16\u00a0000\u00a0GNF",
@@ -43,7 +43,7 @@ test("an offer in the background shows a notification with its earning", async (
 test("the notification disappears when the offer ends", async () => {
   const { server, device } = await startShift();
   device.appState.setActive(false);
-  server.emit("offer", buildOffer());
+  server.emitEvent("offer", buildOffer());
 
   await jest.advanceTimersByTimeAsync(OFFER_TIMEOUT_MS);
 
@@ -53,7 +53,7 @@ test("the notification disappears when the offer ends", async () => {
 test("the screen stays awake during an offer", async () => {
   const { server, device } = await startShift();
 
-  server.emit("offer", buildOffer());
+  server.emitEvent("offer", buildOffer());
 
   expect(device.display.isKeptAwake).toBe(true);
 });
@@ -73,7 +73,7 @@ test("a cancellation in the background shows a notification", async () => {
   const { server, device } = await startServices({ activeDelivery });
   device.appState.setActive(false);
 
-  server.emit("delivery", { ...activeDelivery, state: "cancelled", cancelledBy: "reviewer" });
+  server.emitEvent("delivery", { ...activeDelivery, state: "cancelled", cancelledBy: "reviewer" });
 
   expect(device.notifications.visible.get("cancelled").body).toContain(activeDelivery.merchantName);
 });
@@ -84,14 +84,14 @@ describe("the offline notification", () => {
   test("is shown when the server sets the courier offline for silence", async () => {
     const { server, device } = await startShift();
 
-    server.emit("status", buildCourier({ offlineReason: "position_timeout" }));
+    server.emitEvent("status", buildCourier({ offlineReason: "position_timeout" }));
 
     expect(isShown(device)).toBe(true);
   });
 
   test("is shown even if the system has killed the app", async () => {
     const { device, services } = await startShift();
-    await services.stop();
+    await services.stopServices();
 
     await jest.advanceTimersByTimeAsync(POSITION_TIMEOUT_MS);
 
@@ -117,8 +117,8 @@ describe("the offline notification", () => {
 
   test("is not shown during a delivery without network", async () => {
     const { server, device, services } = await startShift();
-    server.emit("offer", buildOffer());
-    await services.offers.accept();
+    server.emitEvent("offer", buildOffer());
+    await services.offers.acceptOffer();
     server.setReachable(false);
 
     await jest.advanceTimersByTimeAsync(POSITION_TIMEOUT_MS);

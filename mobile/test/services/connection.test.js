@@ -11,7 +11,7 @@ const isConnected = (services) => services.connectivity.store.getState().isConne
 test("a missed pong forces a reconnect and a refetch", async () => {
   const { server, services } = await startServices();
   server.sockets.dropSilently();
-  server.emit("wallet", buildWallet({ balanceGnf: 16_000 }));
+  server.emitEvent("wallet", buildWallet({ balanceGnf: 16_000 }));
 
   await jest.advanceTimersByTimeAsync(HEARTBEAT_INTERVAL_MS + REPLY_TIMEOUT_MS + MAX_BACKOFF_MS);
 
@@ -98,9 +98,9 @@ test.each([200, 401, 403])(
   "a carrier's page with status %i does not drop a step",
   async (status) => {
     const activeDelivery = buildDelivery({ state: "picked_up" });
-    const { device, relaunch } = await startServices({ activeDelivery });
+    const { device, relaunchServices } = await startServices({ activeDelivery });
     device.httpAdapter = async () => ({ status, data: "<html>Rechargez votre compte</html>" });
-    const services = await relaunch();
+    const services = await relaunchServices();
 
     await services.deliveries.submitStep(activeDelivery.id, "delivered");
     await flushPromises();
@@ -111,7 +111,7 @@ test.each([200, 401, 403])(
 
 test("a refusal carries the server's code and details", async () => {
   const { server, services } = await startServices({ isSignedIn: false });
-  server.refuse("POST /auth/code", "rate_limited", { retryAfterSeconds: 90 });
+  server.refuseRequests("POST /auth/code", "rate_limited", { retryAfterSeconds: 90 });
 
   await expect(services.account.requestCode("+224622123456")).rejects.toMatchObject({
     code: "rate_limited",

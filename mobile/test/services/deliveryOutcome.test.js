@@ -21,7 +21,7 @@ async function startDelivery(state) {
       await flushPromises();
     },
     cancelAsReviewer() {
-      server.emit("delivery", { ...delivery, state: "cancelled", cancelledBy: "reviewer" });
+      server.emitEvent("delivery", { ...delivery, state: "cancelled", cancelledBy: "reviewer" });
     },
     reconnect() {
       server.setReachable(true);
@@ -61,10 +61,10 @@ test("a problem before pickup leaves no parcel to return", async () => {
 });
 
 test("a problem after pickup keeps the merchant's number across a restart", async () => {
-  const { delivery, submitStep, relaunch } = await startDelivery("picked_up");
+  const { delivery, submitStep, relaunchServices } = await startDelivery("picked_up");
   await submitStep("cancelled", "customer_unreachable");
 
-  expect(getOutcome(await relaunch())).toMatchObject({
+  expect(getOutcome(await relaunchServices())).toMatchObject({
     type: "problem",
     hasParcel: true,
     delivery: { merchantPhone: delivery.merchantPhone, cancelReason: "customer_unreachable" },
@@ -117,7 +117,7 @@ test("a queued delivery that was cancelled meanwhile is reported, even if dismis
 
 test("a refused step is reported with its code", async () => {
   const { server, services, submitStep } = await startDelivery("accepted");
-  server.refuse(STEP_ROUTE, "invalid_step");
+  server.refuseRequests(STEP_ROUTE, "invalid_step");
 
   await submitStep("at_pickup");
 
@@ -126,7 +126,7 @@ test("a refused step is reported with its code", async () => {
 
 test("a slow step response does not bring back a cancelled delivery", async () => {
   const { server, services, submitStep, cancelAsReviewer } = await startDelivery("accepted");
-  const releaseResponse = server.hold(STEP_ROUTE);
+  const releaseResponse = server.holdResponses(STEP_ROUTE);
   await submitStep("at_pickup");
   cancelAsReviewer();
 
@@ -138,8 +138,8 @@ test("a slow step response does not bring back a cancelled delivery", async () =
 
 test("a slow refetch does not undo a step", async () => {
   const { server, services, submitStep } = await startDelivery("accepted");
-  const releaseResponse = server.hold("GET /deliveries/active");
-  services.deliveries.refresh();
+  const releaseResponse = server.holdResponses("GET /deliveries/active");
+  services.deliveries.refreshDelivery();
   await flushPromises();
   await submitStep("at_pickup");
 

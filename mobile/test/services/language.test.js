@@ -10,11 +10,11 @@ test("a phone in an unsupported language gets French", async () => {
 });
 
 test("the chosen language survives a restart", async () => {
-  const { services, relaunch } = await startServices({ language: "en" });
+  const { services, relaunchServices } = await startServices({ language: "en" });
   services.language.setLanguage("fr");
   await flushPromises();
 
-  expect((await relaunch()).i18n.language).toBe("fr");
+  expect((await relaunchServices()).i18n.language).toBe("fr");
 });
 
 test("a language chosen without network reaches the server later", async () => {

@@ -11,7 +11,7 @@ const getOfferState = (services) => services.offers.store.getState();
 
 async function receiveOffer(offer = buildOffer()) {
   const context = await startServices({ courier: buildCourier({ isOnline: true }) });
-  context.server.emit("offer", offer);
+  context.server.emitEvent("offer", offer);
   return { ...context, offer };
 }
 
@@ -27,7 +27,7 @@ test("a refetch corrects the deadline of an offer that was delayed in transit", 
   const { server, services, offer } = await receiveOffer();
   server.state.offer = { ...offer, remainingMs: 8000 };
 
-  await services.offers.refresh();
+  await services.offers.refreshOffer();
 
   expect(getOfferState(services).deadlineMs).toBe(Date.now() + 8000);
 });
@@ -54,7 +54,7 @@ test("an offer whose deadline passed while timers were paused expires on resume"
 test("accepting closes the offer and starts its delivery", async () => {
   const { services, offer } = await receiveOffer();
 
-  await services.offers.accept();
+  await services.offers.acceptOffer();
 
   expect(getOfferState(services).offer).toBeNull();
   expect(services.deliveries.getServerDelivery().id).toBe(offer.delivery.id);
@@ -63,7 +63,7 @@ test("accepting closes the offer and starts its delivery", async () => {
 test("a double tap sends one accept", async () => {
   const { server, services } = await receiveOffer();
 
-  await Promise.all([services.offers.accept(), services.offers.accept()]);
+  await Promise.all([services.offers.acceptOffer(), services.offers.acceptOffer()]);
 
   expect(server.getRequests(ACCEPT_ROUTE)).toHaveLength(1);
 });
@@ -71,7 +71,7 @@ test("a double tap sends one accept", async () => {
 test("a decline is ignored while an accept is in flight", async () => {
   const { server, services } = await receiveOffer();
 
-  await Promise.all([services.offers.accept(), services.offers.decline()]);
+  await Promise.all([services.offers.acceptOffer(), services.offers.declineOffer()]);
 
   expect(server.getRequests("POST /offers/:id/decline")).toEqual([]);
 });
@@ -81,9 +81,9 @@ test.each([
   ["offer_expired", "expired"],
 ])("the refusal %s gives the status %s", async (code, expectedStatus) => {
   const { server, services } = await receiveOffer();
-  server.refuse(ACCEPT_ROUTE, code);
+  server.refuseRequests(ACCEPT_ROUTE, code);
 
-  await services.offers.accept();
+  await services.offers.acceptOffer();
 
   expect(getOfferState(services).status).toBe(expectedStatus);
 });
@@ -92,7 +92,7 @@ test("an accept whose response is lost resolves to the delivery", async () => {
   const { server, services, offer } = await receiveOffer();
   server.loseResponses(ACCEPT_ROUTE);
 
-  await services.offers.accept();
+  await services.offers.acceptOffer();
 
   expect(getOfferState(services).offer).toBeNull();
   expect(services.deliveries.getServerDelivery().id).toBe(offer.delivery.id);
@@ -101,7 +101,7 @@ test("an accept whose response is lost resolves to the delivery", async () => {
 test("an accept without network shows an error and is not sent later", async () => {
   const { server, services } = await receiveOffer();
   server.setReachable(false);
-  await services.offers.accept();
+  await services.offers.acceptOffer();
 
   server.setReachable(true);
   await jest.advanceTimersByTimeAsync(MAX_BACKOFF_MS);
@@ -112,20 +112,20 @@ test("an accept without network shows an error and is not sent later", async () 
 
 test("an offer whose decline was lost is not shown again", async () => {
   const { server, services } = await receiveOffer();
-  server.fail("POST /offers/:id/decline");
-  await services.offers.decline();
+  server.failRequests("POST /offers/:id/decline");
+  await services.offers.declineOffer();
 
-  await services.offers.refresh();
+  await services.offers.refreshOffer();
 
   expect(getOfferState(services).offer).toBeNull();
 });
 
 test("a slow response without an offer does not end a newer offer", async () => {
   const { server, services } = await startServices();
-  const releaseResponse = server.hold("GET /offers/current");
-  services.offers.refresh();
+  const releaseResponse = server.holdResponses("GET /offers/current");
+  services.offers.refreshOffer();
   await flushPromises();
-  server.emit("offer", buildOffer());
+  server.emitEvent("offer", buildOffer());
 
   releaseResponse();
   await flushPromises();

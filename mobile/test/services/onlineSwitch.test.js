@@ -92,10 +92,10 @@ test("a lost response resolves to the server's online state", async () => {
 
 test("a slow response does not overwrite a newer suspension", async () => {
   const { server, services } = await startServices();
-  const releaseResponse = server.hold(ONLINE_ROUTE);
+  const releaseResponse = server.holdResponses(ONLINE_ROUTE);
   services.shift.goOnline();
   await flushPromises();
-  server.emit("status", buildCourier({ status: "suspended" }));
+  server.emitEvent("status", buildCourier({ status: "suspended" }));
 
   releaseResponse();
   await flushPromises();

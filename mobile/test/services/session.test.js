@@ -7,10 +7,10 @@ const getStatus = (services) => services.session.store.getState().status;
 const hasEndedNotice = (services) => services.session.noticeStore.getState().hasEnded;
 
 test("a session survives a restart without network", async () => {
-  const { server, relaunch } = await startServices();
+  const { server, relaunchServices } = await startServices();
   server.setReachable(false);
 
-  const services = await relaunch();
+  const services = await relaunchServices();
 
   expect(getStatus(services)).toBe("signed_in");
   expect(services.courier.getData()).toEqual(server.state.courier);
@@ -35,28 +35,28 @@ test("the app starts signed out when secure storage is unreadable", async () => 
 });
 
 test("a token left in the keychain by an earlier installation is discarded", async () => {
-  const { device, relaunch } = await startServices();
+  const { device, relaunchServices } = await startServices();
   device.storage.items.clear();
 
-  const services = await relaunch();
+  const services = await relaunchServices();
 
   expect(getStatus(services)).toBe("signed_out");
   expect(device.secureStorage.items.size).toBe(0);
 });
 
 test("the app starts signed out when its stored data is corrupt", async () => {
-  const { device, relaunch } = await startServices();
+  const { device, relaunchServices } = await startServices();
   for (const key of device.storage.items.keys()) device.storage.items.set(key, "{corrupt");
 
-  expect(getStatus(await relaunch())).toBe("signed_out");
+  expect(getStatus(await relaunchServices())).toBe("signed_out");
 });
 
 test("a session that the server ends leaves a notice, also after a restart", async () => {
-  const { server, relaunch } = await startServices();
+  const { server, relaunchServices } = await startServices();
   server.endSession();
   await flushPromises();
 
-  const services = await relaunch();
+  const services = await relaunchServices();
 
   expect(getStatus(services)).toBe("signed_out");
   expect(hasEndedNotice(services)).toBe(true);
@@ -66,14 +66,14 @@ test("a 401 response ends the session", async () => {
   const { server, services } = await startServices();
   server.state.token = null;
 
-  await services.wallet.refresh();
+  await services.wallet.refreshData();
 
   expect(getStatus(services)).toBe("signed_out");
 });
 
 test("signing out leaves no notice when the socket closes before the response", async () => {
   const { server, services } = await startServices();
-  server.respond("DELETE /auth/session", server.endSession);
+  server.overrideRoute("DELETE /auth/session", server.endSession);
 
   await services.account.signOut();
 
@@ -105,8 +105,8 @@ test("signing out is refused while a step is queued", async () => {
 
 test("a response to an ended session does not reach the next courier", async () => {
   const { server, services } = await startServices({ wallet: buildWallet({ balanceGnf: 9000 }) });
-  const releaseResponse = server.hold("GET /wallet");
-  services.wallet.refresh();
+  const releaseResponse = server.holdResponses("GET /wallet");
+  services.wallet.refreshData();
   await flushPromises();
   server.endSession();
   Object.assign(server.state, { courier: buildCourier({ id: "other" }), wallet: buildWallet() });

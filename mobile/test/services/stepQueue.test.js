@@ -21,7 +21,7 @@ async function startDelivery(state) {
 test("a step is stored before it is sent", async () => {
   const { server, device, submitStep } = await startDelivery("picked_up");
   let storedQueue;
-  server.respond(STEP_ROUTE, () => {
+  server.overrideRoute(STEP_ROUTE, () => {
     storedQueue = JSON.parse(device.storage.items.get("deliveries")).queue;
     return { ...server.state.activeDelivery, state: "delivered" };
   });
@@ -41,13 +41,13 @@ test("a step that cannot be stored is reported and not applied", async () => {
 });
 
 test("a step queued before the app was killed is sent after the relaunch", async () => {
-  const { server, submitStep, relaunch } = await startDelivery("picked_up");
+  const { server, submitStep, relaunchServices } = await startDelivery("picked_up");
   server.setReachable(false);
   await submitStep("delivered");
   await flushPromises();
   server.setReachable(true);
 
-  await relaunch();
+  await relaunchServices();
 
   expect(server.state.wallet.balanceGnf).toBe(16_000);
 });
@@ -89,7 +89,7 @@ test("two simultaneous taps queue one step", async () => {
 
 test("a failing step is retried with backoff", async () => {
   const { server, submitStep } = await startDelivery("accepted");
-  server.refuse(STEP_ROUTE, "service_unavailable");
+  server.refuseRequests(STEP_ROUTE, "service_unavailable");
 
   await submitStep("at_pickup");
   await jest.advanceTimersByTimeAsync(MINUTE_MS);
@@ -100,7 +100,7 @@ test("a failing step is retried with backoff", async () => {
 
 test("a refusal ends the retries and restores the server's state", async () => {
   const { server, services, submitStep } = await startDelivery("accepted");
-  server.refuse(STEP_ROUTE, "invalid_step");
+  server.refuseRequests(STEP_ROUTE, "invalid_step");
 
   await submitStep("at_pickup");
   await jest.advanceTimersByTimeAsync(MINUTE_MS);
@@ -110,11 +110,11 @@ test("a refusal ends the retries and restores the server's state", async () => {
 });
 
 test("a cold start without network restores the delivery with its queued steps", async () => {
-  const { server, delivery, submitStep, relaunch } = await startDelivery("accepted");
+  const { server, delivery, submitStep, relaunchServices } = await startDelivery("accepted");
   server.setReachable(false);
   await submitStep("at_pickup");
 
-  expect(getDelivery(await relaunch())).toEqual({ ...delivery, state: "at_pickup" });
+  expect(getDelivery(await relaunchServices())).toEqual({ ...delivery, state: "at_pickup" });
 });
 
 test("a late step does not affect the next delivery", async () => {
@@ -124,9 +124,9 @@ test("a late step does not affect the next delivery", async () => {
   await flushPromises();
   const nextDelivery = buildDelivery();
   server.state.activeDelivery = nextDelivery;
-  await services.deliveries.refresh();
+  await services.deliveries.refreshDelivery();
 
-  server.restore(STEP_ROUTE);
+  server.restoreRoute(STEP_ROUTE);
   await jest.advanceTimersByTimeAsync(MAX_BACKOFF_MS);
 
   const deliveryIds = server.getRequests(STEP_ROUTE).map(({ params }) => params.id);

@@ -62,11 +62,11 @@ test("reports continue after the phone's clock is set back", async () => {
 });
 
 test("the location task reports after a headless start", async () => {
-  const { server, device, relaunch } = await startShift();
+  const { server, device, relaunchServices } = await startShift();
   device.appState.setActive(false);
   device.location.position = null;
 
-  await runLocationTask(await relaunch(), 0);
+  await runLocationTask(await relaunchServices(), 0);
 
   expect(countReports(server)).toBe(1);
 });
@@ -75,7 +75,7 @@ test("a position report makes an offer ring when the socket is dead", async () =
   const { server, device, services } = await startShift();
   device.appState.setActive(false);
   server.sockets.dropSilently();
-  server.emit("offer", buildOffer());
+  server.emitEvent("offer", buildOffer());
 
   await runLocationTask(services, POSITION_INTERVAL_MS);
 
@@ -112,10 +112,10 @@ test("tracking stops when the session ends", async () => {
 });
 
 test("a task left running by an earlier launch is stopped for an offline courier", async () => {
-  const { device, relaunch } = await startServices();
+  const { device, relaunchServices } = await startServices();
   device.location.isRunningInBackground = true;
 
-  await relaunch();
+  await relaunchServices();
 
   expect(device.location.isRunningInBackground).toBe(false);
 });

@@ -53,7 +53,7 @@ test("a denied camera permission is reported", async () => {
 
 test("a slow upload continues for as long as it makes progress", async () => {
   const { server, services, pickPhoto } = await startApplication();
-  server.hold("POST /documents");
+  server.holdResponses("POST /documents");
   await pickPhoto("id_card");
 
   for (const progress of [0.25, 0.5, 0.75]) {
@@ -69,7 +69,7 @@ test("a slow upload continues for as long as it makes progress", async () => {
 
 test("an upload without progress times out", async () => {
   const { server, services, pickPhoto } = await startApplication();
-  server.hold("POST /documents");
+  server.holdResponses("POST /documents");
   await pickPhoto("id_card");
 
   await jest.advanceTimersByTimeAsync(UPLOAD_STALL_TIMEOUT_MS);
@@ -79,12 +79,12 @@ test("an upload without progress times out", async () => {
 
 test("a retry uploads only its own slot", async () => {
   const { server, services, pickPhoto } = await startApplication();
-  server.fail("POST /documents");
+  server.failRequests("POST /documents");
   await pickPhoto("id_card");
   await pickPhoto("selfie");
-  server.restore("POST /documents");
+  server.restoreRoute("POST /documents");
 
-  await services.uploads.retry("selfie");
+  await services.uploads.retryUpload("selfie");
 
   expect(getUploadedKinds(services)).toEqual(["selfie"]);
 });
@@ -101,31 +101,31 @@ test("an interrupted upload is repeated when the connection returns", async () =
 });
 
 test("an unfinished upload is repeated after a restart", async () => {
-  const { server, pickPhoto, relaunch } = await startApplication();
-  server.fail("POST /documents");
+  const { server, pickPhoto, relaunchServices } = await startApplication();
+  server.failRequests("POST /documents");
   await pickPhoto("vehicle_doc");
-  server.restore("POST /documents");
+  server.restoreRoute("POST /documents");
 
-  expect(getUploadedKinds(await relaunch())).toEqual(["vehicle_doc"]);
+  expect(getUploadedKinds(await relaunchServices())).toEqual(["vehicle_doc"]);
 });
 
 test("a photo taken while the app was killed is recovered into its slot", async () => {
-  const { device, services, relaunch } = await startApplication();
+  const { device, services, relaunchServices } = await startApplication();
   device.photos.pickPhoto = () => new Promise(() => {});
   services.uploads.pickPhoto("selfie", "camera");
   await flushPromises();
   device.photos.pendingUri = "file:///cache/pending.jpg";
 
-  expect(getUploadedKinds(await relaunch())).toEqual(["selfie"]);
+  expect(getUploadedKinds(await relaunchServices())).toEqual(["selfie"]);
 });
 
 test("the form is restored as typed after the app was killed", async () => {
-  const { services, relaunch } = await startApplication();
+  const { services, relaunchServices } = await startApplication();
   const draft = { values: { fullName: "Mamadou", momoNumber: "622 1" }, stepIndex: 2 };
   services.application.saveDraft(draft);
   await flushPromises();
 
-  expect((await relaunch()).application.getDraft()).toEqual(draft);
+  expect((await relaunchServices()).application.getDraft()).toEqual(draft);
 });
 
 test("the stored form is erased by a submission whose response is lost", async () => {
@@ -133,7 +133,9 @@ test("the stored form is erased by a submission whose response is lost", async (
   services.application.saveDraft({ values: { fullName: "Mamadou" }, stepIndex: 2 });
   server.loseResponses("POST /courier/submit");
 
-  await expect(services.application.submit({})).rejects.toMatchObject({ code: "timeout" });
+  await expect(services.application.submitApplication({})).rejects.toMatchObject({
+    code: "timeout",
+  });
   await flushPromises();
 
   expect(services.application.getDraft()).toBeNull();
@@ -144,7 +146,7 @@ test("submitting the application deletes the photos from the phone", async () =>
   await pickPhoto("id_card");
   device.photos.deletedUris = [];
 
-  await services.application.submit({});
+  await services.application.submitApplication({});
 
   expect(device.photos.deletedUris).toEqual([device.photos.nextUri]);
 });

@@ -13,10 +13,10 @@ async function startWithBalance() {
 
 test("a slow response does not overwrite a newer wallet event", async () => {
   const { server, services } = await startServices();
-  const releaseResponse = server.hold("GET /wallet");
-  services.wallet.refresh();
+  const releaseResponse = server.holdResponses("GET /wallet");
+  services.wallet.refreshData();
   await flushPromises();
-  server.emit("wallet", buildWallet({ balanceGnf: 16_000 }));
+  server.emitEvent("wallet", buildWallet({ balanceGnf: 16_000 }));
 
   releaseResponse();
   await flushPromises();
@@ -25,13 +25,13 @@ test("a slow response does not overwrite a newer wallet event", async () => {
 });
 
 test("the cached wallet keeps its time through days of failed refetches", async () => {
-  const { server, relaunch } = await startWithBalance();
+  const { server, relaunchServices } = await startWithBalance();
   const loadedAtMs = Date.now();
   server.setReachable(false);
-  await relaunch();
+  await relaunchServices();
   jest.setSystemTime(loadedAtMs + 3 * DAY_MS);
 
-  const { queryCache, wallet } = await relaunch();
+  const { queryCache, wallet } = await relaunchServices();
 
   expect(queryCache.queryClient.getQueryState(wallet.queryOptions.queryKey)).toMatchObject({
     data: { balanceGnf: 50_000 },
@@ -67,10 +67,10 @@ test("a withdrawal whose response is lost resolves to the server's record", asyn
 
 test("a withdrawal that never arrived fails and is not sent later", async () => {
   const { server, requestWithdrawal } = await startWithBalance();
-  server.fail("POST /withdrawals", "timeout");
+  server.failRequests("POST /withdrawals", "timeout");
   await expect(requestWithdrawal(INPUT)).rejects.toMatchObject({ code: "timeout" });
 
-  server.restore("POST /withdrawals");
+  server.restoreRoute("POST /withdrawals");
   await jest.advanceTimersByTimeAsync(MINUTE_MS);
 
   expect(server.state.withdrawals).toEqual([]);
@@ -79,9 +79,9 @@ test("a withdrawal that never arrived fails and is not sent later", async () => 
 test("retrying an unconfirmed withdrawal returns the first one", async () => {
   const { server, requestWithdrawal } = await startWithBalance();
   server.loseResponses("POST /withdrawals");
-  server.fail("GET /withdrawals");
+  server.failRequests("GET /withdrawals");
   await expect(requestWithdrawal(INPUT)).rejects.toMatchObject({ code: "withdrawal_unconfirmed" });
-  server.restore("POST /withdrawals");
+  server.restoreRoute("POST /withdrawals");
 
   const withdrawal = await requestWithdrawal(INPUT);
 

@@ -4,7 +4,7 @@ import { CONAKRY_CENTER } from "@kolikry/domain";
 function createEmitter() {
   const listeners = new Set();
   return {
-    emit: (value) => listeners.forEach((listener) => listener(value)),
+    emitValue: (value) => listeners.forEach((listener) => listener(value)),
     subscribe(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);
@@ -23,31 +23,35 @@ function createFakeStorage(entries) {
 }
 
 function createFakeAppState() {
-  const { emit, subscribe } = createEmitter();
+  const { emitValue, subscribe } = createEmitter();
   let isActive = true;
-  return { subscribe, isActive: () => isActive, setActive: (value) => emit((isActive = value)) };
+  return {
+    subscribe,
+    isActive: () => isActive,
+    setActive: (value) => emitValue((isActive = value)),
+  };
 }
 
 function createFakeNetwork() {
-  const { emit, subscribe } = createEmitter();
+  const { emitValue, subscribe } = createEmitter();
   const network = {
     hasSignal: true,
     subscribe,
     isConnected: async () => network.hasSignal,
-    setConnected: (value) => emit((network.hasSignal = value)),
+    setConnected: (value) => emitValue((network.hasSignal = value)),
   };
   return network;
 }
 
 function createFakeLocation() {
-  const { emit, subscribe } = createEmitter();
+  const { emitValue, subscribe } = createEmitter();
   const location = {
     problem: null,
     position: CONAKRY_CENTER,
     lastKnownPosition: null,
     canRunInBackground: true,
     isRunningInBackground: false,
-    moveTo: (position) => emit((location.position = position)),
+    moveTo: (position) => emitValue((location.position = position)),
     requestAccess: async () => location.problem,
     checkAccess: async () => location.problem,
     getLastKnownPosition: async () => location.lastKnownPosition,
@@ -79,10 +83,10 @@ function createFakeNotifications() {
     },
     requestPermission: async () => notifications.isAllowed,
     hasPermission: async () => notifications.isAllowed,
-    async show({ id, delayMs = 0, ...content }) {
+    async showNotification({ id, delayMs = 0, ...content }) {
       requests.set(id, { ...content, dueAtMs: Date.now() + delayMs });
     },
-    dismiss: async (id) => void requests.delete(id),
+    dismissNotification: async (id) => void requests.delete(id),
   };
   return notifications;
 }
@@ -128,7 +132,7 @@ function createFakeMail() {
   const mail = {
     isAvailable: true,
     drafts: [],
-    async compose(draft) {
+    async composeMail(draft) {
       if (mail.isAvailable) mail.drafts.push(draft);
       return mail.isAvailable;
     },
@@ -139,8 +143,8 @@ function createFakeMail() {
 function createFakeFeedback() {
   const ringer = {
     isRinging: false,
-    start: () => (ringer.isRinging = true),
-    stop: () => (ringer.isRinging = false),
+    startRinging: () => (ringer.isRinging = true),
+    stopRinging: () => (ringer.isRinging = false),
   };
   const display = { isKeptAwake: false, setKeepAwake: (value) => (display.isKeptAwake = value) };
   const haptics = {

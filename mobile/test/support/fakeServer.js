@@ -33,7 +33,7 @@ function parseRequest({ method, url, params = {}, data, headers, onUploadProgres
 
 /**
  * Creates an in-memory courier API for one courier, reached through `transport`. A `route` is a
- * key of ROUTE_HANDLERS, and an override of a route lasts until `restore(route)`.
+ * key of ROUTE_HANDLERS, and an override of a route lasts until `restoreRoute(route)`.
  */
 export function createFakeServer(initialState) {
   const state = {
@@ -78,13 +78,13 @@ export function createFakeServer(initialState) {
   }
 
   /** Handles requests at once, but delays their responses until the result is called. */
-  function hold(route) {
+  function holdResponses(route) {
     let releaseResponses;
     holds.set(route, new Promise((resolve) => (releaseResponses = resolve)));
     return releaseResponses;
   }
 
-  function emit(type, data) {
+  function emitEvent(type, data) {
     if (type === "delivery") saveDelivery(state, data);
     else state[type === "status" ? "courier" : type] = data;
     sockets.sendFrame({ type, data });
@@ -100,7 +100,7 @@ export function createFakeServer(initialState) {
     if (!value) sockets.closeAll();
   }
 
-  function refuse(route, code, details) {
+  function refuseRequests(route, code, details) {
     overrides.set(route, () => {
       throw new Refusal(code, details);
     });
@@ -118,15 +118,16 @@ export function createFakeServer(initialState) {
     transport: { httpAdapter, WebSocket: FakeWebSocket },
     state,
     sockets,
-    hold,
-    emit,
+    holdResponses,
+    emitEvent,
     endSession,
     setReachable,
-    refuse,
+    refuseRequests,
     loseResponses,
-    fail: (route, code = "network_error") => overrides.set(route, () => throwTransportError(code)),
-    respond: (route, handler) => overrides.set(route, handler),
-    restore: (route) => overrides.delete(route),
+    failRequests: (route, code = "network_error") =>
+      overrides.set(route, () => throwTransportError(code)),
+    overrideRoute: (route, handler) => overrides.set(route, handler),
+    restoreRoute: (route) => overrides.delete(route),
     getRequests: (route) => requests.filter((request) => request.route === route),
   };
 }

@@ -7,7 +7,10 @@ const COMPONENTS = { MapView: FakeMapView, DatePicker: FakeDatePicker };
 
 /** Renders `createElement(services)` on the services that `startServices(options)` returns. */
 export async function renderRoot(createElement, options) {
-  const { relaunch, ...context } = await startServices({ ...options, components: COMPONENTS });
+  const { relaunchServices, ...context } = await startServices({
+    ...options,
+    components: COMPONENTS,
+  });
 
   async function renderServices(services) {
     render(createElement(services));
@@ -18,7 +21,7 @@ export async function renderRoot(createElement, options) {
   /** Kills the app and launches it again on the same storage. */
   async function restartApp() {
     screen.unmount();
-    return renderServices(await relaunch());
+    return renderServices(await relaunchServices());
   }
 
   return renderServices(context.services);

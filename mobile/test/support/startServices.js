@@ -18,14 +18,14 @@ export function flushPromises() {
 }
 
 export async function stopAllServices() {
-  await Promise.all([...runningServices].map((services) => services.stop()));
+  await Promise.all([...runningServices].map((services) => services.stopServices()));
   runningServices.clear();
 }
 
 async function launchServices(device) {
   const services = createServices({ config: CONFIG, device });
   runningServices.add(services);
-  await services.start();
+  await services.startServices();
   await flushPromises();
   return services;
 }
@@ -37,7 +37,7 @@ export async function signIn({ services, server }) {
 
 /**
  * Starts the real services on a fake device and a fake server. The remaining options are the
- * server's initial state. `relaunch()` kills the services and resolves to new ones.
+ * server's initial state. `relaunchServices()` kills the services and resolves to new ones.
  */
 export async function startServices(options = {}) {
   const { isSignedIn = true, language = "en", components, prepare, ...serverState } = options;
@@ -50,12 +50,12 @@ export async function startServices(options = {}) {
   let services = await launchServices(device);
   if (isSignedIn) await signIn({ services, server });
 
-  async function relaunch() {
+  async function relaunchServices() {
     detachStorage(device);
-    await services.stop();
+    await services.stopServices();
     services = await launchServices(device);
     return services;
   }
 
-  return { server, device, services, relaunch };
+  return { server, device, services, relaunchServices };
 }

@@ -23,12 +23,12 @@ const REASON_ICONS = {
 export function ProblemSheet({ delivery, isVisible, onClose, onReport }) {
   const { t } = useTranslation();
   const contactSupport = useDeliverySupport(delivery);
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const hasParcel = delivery.state === "picked_up";
 
   async function selectReason(reason) {
     onClose();
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       hasTapGuard: true,
       icon: "alert-outline",
       tone: "danger",

@@ -12,11 +12,11 @@ const STEP_ICONS = {
 
 export function StepButton({ delivery, onStep }) {
   const { t } = useTranslation();
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const step = getNextStep(delivery.state);
 
   function confirmDelivery() {
-    return confirm({
+    return requestConfirmation({
       hasTapGuard: true,
       icon: "package-variant-closed-check",
       tone: "success",

@@ -63,7 +63,7 @@ export function DocumentSlot({ kind, title, hint, upload }) {
             icon="refresh"
             variant="dark"
             isCompact
-            onPress={() => upload.retry()}
+            onPress={() => upload.retryUpload()}
           />
         </>
       )}

@@ -16,10 +16,10 @@ import { useDeliverySupport } from "../../../hooks/useDeliverySupport.js";
 function ReturnActions({ delivery, onDismiss }) {
   const { t } = useTranslation();
   const callPhone = useCallPhone();
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
 
   async function confirmReturn() {
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       hasTapGuard: true,
       icon: "store-check-outline",
       title: t("delivery.returnParcel.confirmTitle"),

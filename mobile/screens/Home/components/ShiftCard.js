@@ -27,7 +27,7 @@ export function ShiftCard({ shift, onLayout }) {
               {t(`home.status.${shift.status}.message`)}
             </AppText>
           </View>
-          <TapGuard isInitiallyArmed resetKey={shift.isOnline}>
+          <TapGuard isInitiallyEnabled resetKey={shift.isOnline}>
             <OnlineSwitch
               isOnline={shift.isOnline}
               isBusy={shift.isBusy}

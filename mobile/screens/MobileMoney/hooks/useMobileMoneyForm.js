@@ -13,7 +13,7 @@ import { showToast } from "../../../utils/toast.js";
 export function useMobileMoneyForm() {
   const { t } = useTranslation(undefined, { keyPrefix: "profile.mobileMoney" });
   const navigation = useNavigation();
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const courier = useCourier().data;
   const { mutate: updateCourier, isPending, isSuccess, error } = useUpdateCourier();
   const { control, handleSubmit, formState } = useForm({
@@ -21,7 +21,7 @@ export function useMobileMoneyForm() {
   });
 
   usePreventRemove(formState.isDirty && !isSuccess, async ({ data }) => {
-    const shouldDiscard = await confirm({
+    const shouldDiscard = await requestConfirmation({
       icon: "pencil-off-outline",
       tone: "danger",
       title: t("discard.title"),

@@ -12,15 +12,15 @@ export function useOfferSheet() {
   const [displayed, setDisplayed] = useState(current);
   if (isVisible && !shallow(current, displayed)) setDisplayed(current);
 
-  const { offer, status, dismiss } = displayed;
+  const { offer, status, dismissOffer } = displayed;
   const hasEnded = status === "expired" || status === "taken";
   useOfferAnnouncement({ offer, status, hasEnded });
 
   useEffect(() => {
     if (!isVisible || !hasEnded) return undefined;
-    const timer = setTimeout(dismiss, AUTO_DISMISS_DELAY_MS);
+    const timer = setTimeout(dismissOffer, AUTO_DISMISS_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [isVisible, hasEnded, dismiss]);
+  }, [isVisible, hasEnded, dismissOffer]);
 
   return { ...displayed, isVisible, hasEnded };
 }

@@ -22,7 +22,7 @@ function getWalletRefusal({ balanceGnf, openWithdrawal }) {
 export function useDeletionPrompt() {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const contactSupport = useContactSupport();
   const wallet = useWallet().data;
   const mutation = useDeleteAccount();
@@ -41,7 +41,7 @@ export function useDeletionPrompt() {
       open_withdrawal: () =>
         navigate(ROUTES.withdrawalDetail, { withdrawalId: wallet.openWithdrawal.id }),
     };
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       icon: "wallet-outline",
       tone: "warning",
       title: t(`${key}.title`),
@@ -53,7 +53,7 @@ export function useDeletionPrompt() {
   }
 
   async function confirmDeletion() {
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       icon: "trash-can-outline",
       tone: "danger",
       title: t("profile.deletion.title"),

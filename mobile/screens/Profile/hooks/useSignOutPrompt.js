@@ -5,12 +5,12 @@ import { useSignOut } from "../../../hooks/useSignOut.js";
 
 export function useSignOutPrompt() {
   const { t } = useTranslation(undefined, { keyPrefix: "profile.signOut" });
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const mutation = useSignOut();
   const signOut = useAccountRequest(mutation, t("failed"));
 
   async function promptSignOut() {
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       icon: "logout",
       title: t("title"),
       message: t("message"),

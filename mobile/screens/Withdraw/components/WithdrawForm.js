@@ -23,7 +23,7 @@ import { WithdrawalSummary } from "./WithdrawalSummary.js";
 export function WithdrawForm({ balanceGnf, request }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const { playSuccess, playError } = useHaptics();
   const { data: courier } = useCourier();
   const [defaultValues] = useState(() => ({ amount: "", ...getMobileMoneyDefaults(courier) }));
@@ -38,7 +38,7 @@ export function WithdrawForm({ balanceGnf, request }) {
       operator: momoOperator,
       number: parsePhoneNumber(momoNumber),
     };
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       icon: "arrow-top-right",
       title: t("wallet.confirmation.title", { amount: formatGnf(withdrawal.amountGnf) }),
       message: t("wallet.confirmation.message"),

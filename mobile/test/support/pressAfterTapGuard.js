@@ -10,7 +10,7 @@ function isGuarded(element) {
 }
 
 /** Waits until the button called `name` is shown and no TapGuard blocks it, and presses it. */
-export async function pressWhenArmed(name) {
+export async function pressAfterTapGuard(name) {
   const getButton = () => screen.getByRole("button", { name });
   await waitFor(() => expect(isGuarded(getButton())).toBe(false), {
     timeout: ARMING_TIMEOUT_MS,
