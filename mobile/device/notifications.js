@@ -45,7 +45,10 @@ export const notifications = {
     if (delayMs) {
       const type = Notifications.SchedulableTriggerInputTypes.TIME_INTERVAL;
       const trigger = { type, seconds: delayMs / SECOND_MS, channelId: channel };
-      return Notifications.scheduleNotificationAsync({ ...request, trigger });
+      return Promise.all([
+        Notifications.dismissNotificationAsync(id),
+        Notifications.scheduleNotificationAsync({ ...request, trigger }),
+      ]);
     }
     return Promise.all([
       Notifications.cancelScheduledNotificationAsync(id),
