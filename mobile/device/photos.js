@@ -1,4 +1,5 @@
 import { File } from "expo-file-system";
+import { Image } from "expo-image";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import * as ImagePicker from "expo-image-picker";
 
@@ -7,22 +8,6 @@ const PICKER_OPTIONS = { mediaTypes: ["images"], quality: 1 };
 
 function getPickedUri(result) {
   return result?.assets?.[0].uri ?? null;
-}
-
-/** Decodes `source`, which applies its EXIF orientation, and resizes it if `size` is given. */
-async function renderImage(source, size) {
-  const context = ImageManipulator.manipulate(source);
-  try {
-    if (size) context.resize(size);
-    return await context.renderAsync();
-  } finally {
-    context.release();
-  }
-}
-
-function fitSize({ width, height }, maxSidePixels) {
-  const sidePixels = Math.min(Math.max(width, height), maxSidePixels);
-  return width >= height ? { width: sidePixels } : { height: sidePixels };
 }
 
 export const photos = {
@@ -41,12 +26,16 @@ export const photos = {
   getPendingPhoto: async () => getPickedUri(await ImagePicker.getPendingResultAsync()),
 
   async encodeJpeg(sourceUri, { maxSidePixels, quality }) {
-    // The picker's width and height can be missing or swapped, so the decoded image is measured.
-    const original = await renderImage(sourceUri);
-    const resized = await renderImage(original, fitSize(original, maxSidePixels));
-    original.release();
-    const { uri } = await resized.saveAsync({ format: SaveFormat.JPEG, compress: quality });
-    resized.release();
+    // expo-image downsamples while decoding. ImageManipulator alone would decode at full size,
+    // which takes 200 MB for 50 megapixels.
+    const maxSize = { maxWidth: maxSidePixels, maxHeight: maxSidePixels };
+    const source = await Image.loadAsync(sourceUri, maxSize);
+    const context = ImageManipulator.manipulate(source);
+    const image = await context.renderAsync();
+    const { uri } = await image.saveAsync({ format: SaveFormat.JPEG, compress: quality });
+    [image, context, source].forEach((sharedObject) => sharedObject.release());
+    // `loadAsync` caches a copy of the identity document.
+    await Image.clearDiskCache();
     return { uri, byteCount: new File(uri).size };
   },
 

@@ -16,10 +16,11 @@ export function useDocumentUpload(kind) {
   const document = courier.documents.find((candidate) => candidate.kind === kind) ?? null;
   const file = useStore(uploads.fileStore, (state) => state.files[kind]);
   const transfer = useStore(uploads.transferStore, (state) => state[kind]);
+  const isCompressing = useStore(uploads.compressionStore, (state) => state[kind]);
   const remoteImageSource = useDocumentImage(document);
 
   return {
-    state: getSlotState({ document, file, transfer }),
+    state: isCompressing ? "uploading" : getSlotState({ document, file, transfer }),
     progress: transfer?.progress ?? 0,
     error: transfer?.error ?? null,
     imageSource: file ? { uri: file.uri } : remoteImageSource,

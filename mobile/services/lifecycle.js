@@ -31,6 +31,7 @@ export function createLifecycle(services) {
     sync.checkDeadlines();
     alerts.updateAlerts();
     if (!isActive) return;
+    uploads.recoverPendingPhoto();
     shift.checkPermissions();
     await connectivity.checkNetwork();
     sync.resumeSync();

@@ -18,7 +18,7 @@ export async function compressPhoto(photos, sourceUri) {
     photos.encodeJpeg(uri, { quality, maxSidePixels: MAX_DOCUMENT_SIDE_PIXELS });
 
   try {
-    // Decoding 50 megapixels takes 200 MB, so the attempts start from one downscaled copy.
+    // Decoding 50 megapixels is slow, so the attempts start from one downscaled copy.
     const downscaled = await encodeJpeg(sourceUri, INTERMEDIATE_QUALITY);
     temporaryUris.push(downscaled.uri);
     for (const { quality, maxBytes } of ENCODING_ATTEMPTS) {

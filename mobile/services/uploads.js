@@ -7,10 +7,12 @@ import { startTransfer } from "./transfer.js";
 
 /** Picks, compresses and uploads the document photos. Each document kind has its own slot. */
 export function createUploads({ device: { photos, storage }, api, courier }) {
-  // `files` maps a kind to {uri, isUploaded}. `pickingKind` is set while the picker is open.
-  const fileStore = createPersistedStore(storage, "uploads", { files: {}, pickingKind: null });
+  // `files` maps a kind to {uri, isUploaded}. `pickerKind` last opened the picker.
+  const fileStore = createPersistedStore(storage, "uploads", { files: {}, pickerKind: null });
   // Maps a kind to {progress, error}.
   const transferStore = createStore(() => ({}));
+  // Maps a kind to true while its new photo is being compressed.
+  const compressionStore = createStore(() => ({}));
   const transfers = new Map();
 
   const getFiles = () => fileStore.getState().files;
@@ -38,15 +40,21 @@ export function createUploads({ device: { photos, storage }, api, courier }) {
     }
   }
 
+  async function uploadPhoto(kind, sourceUri) {
+    compressionStore.setState({ [kind]: true });
+    try {
+      uploadFile(kind, await compressPhoto(photos, sourceUri));
+    } finally {
+      compressionStore.setState({ [kind]: false });
+    }
+  }
+
   async function openPicker(kind, source) {
-    // Android may kill the app while the camera is open; `resumeUploads` then needs the slot.
-    await fileStore.setState({ pickingKind: kind });
+    await fileStore.setState({ pickerKind: kind });
     try {
       return await photos.pickPhoto({ source, isSelfie: kind === "selfie" });
     } catch (error) {
       throw new AppError("photo_unreadable", `Picker source "${source}" failed: ${error.message}`);
-    } finally {
-      fileStore.setState({ pickingKind: null });
     }
   }
 
@@ -56,27 +64,27 @@ export function createUploads({ device: { photos, storage }, api, courier }) {
       throw new AppError("camera_denied", "The camera permission was denied.");
     }
     const sourceUri = await openPicker(kind, source);
-    if (sourceUri) uploadFile(kind, await compressPhoto(photos, sourceUri));
+    if (sourceUri) await uploadPhoto(kind, sourceUri);
   }
 
-  async function recoverPickedPhoto(kind) {
+  /** Uploads a photo that was picked while Android had destroyed the process or its activity. */
+  async function recoverPendingPhoto() {
+    const { pickerKind } = fileStore.getState();
     try {
-      const sourceUri = await photos.getPendingPhoto();
-      if (sourceUri) uploadFile(kind, await compressPhoto(photos, sourceUri));
+      const sourceUri = pickerKind && (await photos.getPendingPhoto());
+      if (sourceUri) await uploadPhoto(pickerKind, sourceUri);
     } catch {
       // The slot stays as it was, and the courier takes the photo again.
     }
-    fileStore.setState({ pickingKind: null });
   }
 
   /** Continues what an earlier launch left unfinished, and deletes the files that it uploaded. */
-  async function resumeUploads() {
-    const { files, pickingKind } = fileStore.getState();
-    for (const [kind, { uri, isUploaded }] of Object.entries(files)) {
+  function resumeUploads() {
+    for (const [kind, { uri, isUploaded }] of Object.entries(getFiles())) {
       if (isUploaded) setFile(kind, null);
       else uploadFile(kind, uri);
     }
-    if (pickingKind) await recoverPickedPhoto(pickingKind);
+    recoverPendingPhoto();
   }
 
   function retryUpload(kind) {
@@ -96,11 +104,11 @@ export function createUploads({ device: { photos, storage }, api, courier }) {
   function clearUploads() {
     abortUploads();
     Object.keys(getFiles()).forEach((kind) => setFile(kind, null));
-    fileStore.setState({ pickingKind: null });
+    fileStore.setState({ pickerKind: null });
     transferStore.setState({}, true);
   }
 
-  // After a submission the server has the photos, so the phone need not keep identity papers.
+  // After a submission the server has the photos, so the phone need not keep them.
   courier.subscribe((current) => {
     const hasFiles = Object.keys(getFiles()).length > 0;
     if (hasFiles && current && !isApplicationEditable(current.status)) clearUploads();
@@ -109,7 +117,9 @@ export function createUploads({ device: { photos, storage }, api, courier }) {
   return {
     fileStore,
     transferStore,
+    compressionStore,
     pickPhoto,
+    recoverPendingPhoto,
     resumeUploads,
     retryUpload,
     retryInterrupted,

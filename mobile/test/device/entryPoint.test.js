@@ -12,7 +12,8 @@ jest.mock("expo-constants", () => ({
 jest.mock("@react-native-async-storage/async-storage", () =>
   jest.requireActual("@react-native-async-storage/async-storage/jest/async-storage-mock"),
 );
-jest.mock("expo-audio", () => ({ createAudioPlayer: () => ({}), setAudioModeAsync() {} }));
+jest.mock("expo-audio", () => ({ setAudioModeAsync() {} }));
+jest.mock("expo-image", () => ({}));
 jest.mock("expo-network", () => ({
   getNetworkStateAsync: async () => ({ isConnected: true }),
   addNetworkStateListener() {},

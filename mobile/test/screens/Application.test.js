@@ -135,6 +135,13 @@ describe("the form", () => {
 });
 
 describe("a document slot", () => {
+  test("is busy while the photo is being compressed", async () => {
+    const { device } = await renderStep(3);
+    device.photos.encodeJpeg = () => new Promise(() => {});
+    await pressButton("ID document: Gallery");
+    expect(screen.getByText("Uploading… 0%")).toBeOnTheScreen();
+  });
+
   test("shows the upload's progress", async () => {
     const { server } = await renderStep(3);
     server.holdResponses(UPLOAD_ROUTE);

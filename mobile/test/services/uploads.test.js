@@ -119,6 +119,29 @@ test("a photo taken while the app was killed is recovered into its slot", async 
   expect(getUploadedKinds(await relaunchServices())).toEqual(["selfie"]);
 });
 
+test("a photo is recovered when Android destroys the activity but not the process", async () => {
+  const { device, services } = await startApplication();
+  device.photos.pickPhoto = () => new Promise(() => {});
+  services.uploads.pickPhoto("selfie", "camera");
+  await flushPromises();
+  device.photos.pendingUri = "file:///cache/pending.jpg";
+
+  device.appState.setActive(true);
+  await flushPromises();
+
+  expect(getUploadedKinds(services)).toEqual(["selfie"]);
+});
+
+test("a photo is recovered after a double tap, whose second request Android cancels", async () => {
+  const { device, pickPhoto, relaunchServices } = await startApplication();
+  device.photos.pickPhoto = jest.fn(async () => null).mockReturnValueOnce(new Promise(() => {}));
+  pickPhoto("selfie");
+  await pickPhoto("selfie");
+  device.photos.pendingUri = "file:///cache/pending.jpg";
+
+  expect(getUploadedKinds(await relaunchServices())).toEqual(["selfie"]);
+});
+
 test("the form is restored as typed after the app was killed", async () => {
   const { services, relaunchServices } = await startApplication();
   const draft = { values: { fullName: "Mamadou", momoNumber: "622 1" }, stepIndex: 2 };

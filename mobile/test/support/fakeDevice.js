@@ -104,7 +104,11 @@ function createFakePhotos() {
       photos.requests.push(request);
       return photos.nextUri;
     },
-    getPendingPhoto: async () => photos.pendingUri,
+    async getPendingPhoto() {
+      const { pendingUri } = photos;
+      photos.pendingUri = null;
+      return pendingUri;
+    },
     encodeJpeg: async (uri) => ({ uri, byteCount: photos.jpegBytes.length }),
     createFormPart: () => new Blob([photos.jpegBytes], { type: "image/jpeg" }),
     deletePhoto: (uri) => void photos.deletedUris.push(uri),
