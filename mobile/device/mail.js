@@ -1,10 +1,14 @@
 import * as MailComposer from "expo-mail-composer";
 
 export const mail = {
-  /** Resolves to false if the phone has no mail app. */
+  /** Resolves to true once the composer has closed, or to false if it cannot open. */
   async composeMail({ recipient, subject, body }) {
-    if (!(await MailComposer.isAvailableAsync())) return false;
-    await MailComposer.composeAsync({ recipients: [recipient], subject, body });
-    return true;
+    try {
+      if (!(await MailComposer.isAvailableAsync())) return false;
+      await MailComposer.composeAsync({ recipients: [recipient], subject, body });
+      return true;
+    } catch {
+      return false;
+    }
   },
 };

@@ -12,7 +12,7 @@ export function useSupportMail() {
     return [`Kolikry ${config.appVersion}`, ...identifiers].join(" · ");
   }
 
-  /** Opens the mail composer. Resolves to false if the phone has no mail app. */
+  /** Resolves to true once the composer has closed, or to false if it cannot open. */
   function composeMail({ subject, body = "" }) {
     const signedBody = `${body}\n\n-- \n${formatSignature()}`;
     return device.mail.composeMail({ recipient: config.supportEmail, subject, body: signedBody });

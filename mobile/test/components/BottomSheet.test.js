@@ -5,6 +5,7 @@ import { BottomSheet } from "../../components/BottomSheet.js";
 import { Button } from "../../components/Button.js";
 import { useConfirm } from "../../context/ConfirmContext.js";
 import { OverlayProvider } from "../../context/OverlayProvider.js";
+import { useContactSupport } from "../../context/SupportContext.js";
 import { renderWithServices } from "../support/renderWithServices.js";
 import { finishTransitions, performAction, pressButton } from "../support/userActions.js";
 
@@ -14,12 +15,18 @@ function ConfirmButton({ onResult }) {
   return <Button label="Ask" onPress={() => requestConfirmation(content).then(onResult)} />;
 }
 
+function SupportButton() {
+  const contactSupport = useContactSupport();
+  return <Button label="Support" onPress={() => contactSupport()} />;
+}
+
 function Sheets({ store, onResult }) {
   const { visibleNames, isScreenMounted } = useStore(store);
   const getProps = (name) => ({ title: `Sheet ${name}`, isVisible: visibleNames.includes(name) });
 
   return (
     <OverlayProvider>
+      <SupportButton />
       {isScreenMounted && <ConfirmButton onResult={onResult} />}
       {isScreenMounted && <BottomSheet {...getProps("first")} />}
       <BottomSheet {...getProps("second")} />
@@ -31,9 +38,10 @@ function Sheets({ store, onResult }) {
 async function renderSheets() {
   const store = createStore(() => ({ visibleNames: [], isScreenMounted: true }));
   const onResult = jest.fn();
-  await renderWithServices(<Sheets store={store} onResult={onResult} />);
+  const { device } = await renderWithServices(<Sheets store={store} onResult={onResult} />);
 
   return {
+    device,
     store,
     onResult,
     requestSheets: (...visibleNames) => performAction(() => store.setState({ visibleNames })),
@@ -109,5 +117,42 @@ describe("a confirmation", () => {
     await pressButton("Ask");
     await unmountScreen();
     expect(onResult.mock.calls).toEqual([[false]]);
+  });
+});
+
+describe("the mail composer", () => {
+  /** Returns a function that closes the composer. */
+  function keepComposerOpen(device) {
+    let closeComposer;
+    const result = new Promise((resolve) => (closeComposer = () => resolve(true)));
+    device.mail.composeMail = jest.fn(() => result);
+    return closeComposer;
+  }
+
+  test("opens only after the sheet on screen has closed", async () => {
+    const { device, requestSheets } = await renderSheets();
+    await requestSheets("first");
+    await pressButton("Support");
+    expect(device.mail.drafts).toHaveLength(0);
+    await requestSheets();
+    expect(device.mail.drafts).toHaveLength(1);
+  });
+
+  test("opens once on a double tap", async () => {
+    const { device } = await renderSheets();
+    keepComposerOpen(device);
+    await pressButton("Support");
+    await pressButton("Support");
+    expect(device.mail.composeMail).toHaveBeenCalledTimes(1);
+  });
+
+  test("delays an offer until it has closed", async () => {
+    const { device, requestSheets } = await renderSheets();
+    const closeComposer = keepComposerOpen(device);
+    await pressButton("Support");
+    await requestSheets("offer");
+    expect(getShownTitles()).toEqual([]);
+    await performAction(closeComposer);
+    expect(getShownTitles()).toEqual(["Sheet offer"]);
   });
 });
