@@ -6,7 +6,8 @@ import { createPositionReporter } from "./positionReporter.js";
 
 /** Runs the online switch, and tracks the courier while they are online or delivering. */
 export function createShift(dependencies) {
-  const { api, session, courier, deliveries, offers, position, tracking, alerts } = dependencies;
+  const { device, api, session, courier, deliveries } = dependencies;
+  const { offers, position, tracking, alerts } = dependencies;
   const store = createStore(() => ({ phase: "idle", problem: null }));
   const reporter = createPositionReporter({ api, position, tracking, onResponse: handleReport });
 
@@ -20,10 +21,19 @@ export function createShift(dependencies) {
     ]);
   }
 
+  /** A delivery that continues on another phone has not been through the prompts of `goOnline`. */
+  async function requestMissingPermissions() {
+    if (!device.appState.isActive() || (await position.hasAccess())) return;
+    await device.location.requestAccess();
+    await alerts.requestPermission();
+    await checkPermissions();
+  }
+
   const setWorking = createChangeFilter((isWorking) => {
     if (isWorking) {
       tracking.startTracking();
       reporter.startReporting();
+      requestMissingPermissions();
     } else {
       reporter.stopReporting();
       tracking.stopTracking();

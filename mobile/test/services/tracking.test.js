@@ -164,3 +164,15 @@ test("reports resume from the new position once location access is back", async 
 
   expect(server.getRequests("POST /position")).toMatchObject([{ body: { lat: 9.6, lon: -13.6 } }]);
 });
+
+test("a delivery that continues on another phone asks for location access and is tracked", async () => {
+  const { device } = await startServices({
+    activeDelivery: buildDelivery(),
+    prepare({ device: { location } }) {
+      location.problem = "location_denied";
+      location.requestAccess = async () => (location.problem = null);
+    },
+  });
+
+  expect(device.location.isRunningInBackground).toBe(true);
+});
