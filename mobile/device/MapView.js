@@ -15,6 +15,15 @@ const EDGE_PADDING = {
   left: MAP_EDGE_PADDING,
 };
 
+function toRegion({ north, south, east, west }) {
+  return {
+    latitude: (north + south) / 2,
+    longitude: (east + west) / 2,
+    latitudeDelta: north - south,
+    longitudeDelta: east - west,
+  };
+}
+
 function toCoordinate({ lat, lon }) {
   return { latitude: lat, longitude: lon };
 }
@@ -40,6 +49,8 @@ export default function MapView({ onPan, ...mapProps }) {
 function ProviderMap({ markers, routes, bounds, padding, isAnimated }) {
   const mapRef = useRef(null);
   const hasFittedRef = useRef(false);
+  // Starting on `bounds` avoids downloading the tiles of the whole city first.
+  const [initialRegion] = useState(bounds ? toRegion(bounds) : CITY_REGION);
   const [isReady, setIsReady] = useState(false);
   const [height, setHeight] = useState(0);
   const fitHeight = height - padding.top - padding.bottom - 2 * MAP_EDGE_PADDING;
@@ -60,7 +71,7 @@ function ProviderMap({ markers, routes, bounds, padding, isAnimated }) {
     <NativeMap
       ref={mapRef}
       style={StyleSheet.absoluteFill}
-      initialRegion={CITY_REGION}
+      initialRegion={initialRegion}
       // Android applies the padding to a native map object that is null until `onMapReady`.
       mapPadding={isReady ? { left: 0, right: 0, ...padding } : undefined}
       mapType={Platform.select({ android: "standard", ios: "mutedStandard" })}

@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useState } from "react";
 import { Animated, Easing } from "react-native";
 import { useReducedMotion } from "./useReducedMotion.js";
@@ -5,10 +6,14 @@ import { useReducedMotion } from "./useReducedMotion.js";
 /** Returns a value that runs from 0 to 1 every `durationMs`, or null under "reduce motion". */
 export function useAnimationLoop(durationMs) {
   const isMotionReduced = useReducedMotion();
+  // Tabs stay mounted, and a native loop on a hidden one would still run on every frame.
+  const isFocused = useIsFocused();
   const [progress] = useState(() => new Animated.Value(0));
 
   useEffect(() => {
-    if (isMotionReduced) return undefined;
+    if (isMotionReduced || !isFocused) return undefined;
+    // A native loop repeats from its starting value.
+    progress.setValue(0);
     const animation = Animated.loop(
       Animated.timing(progress, {
         toValue: 1,
@@ -19,7 +24,7 @@ export function useAnimationLoop(durationMs) {
     );
     animation.start();
     return () => animation.stop();
-  }, [durationMs, isMotionReduced, progress]);
+  }, [durationMs, isFocused, isMotionReduced, progress]);
 
   return isMotionReduced ? null : progress;
 }

@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -12,6 +13,7 @@ import { useShift } from "./hooks/useShift.js";
 export function HomeScreen() {
   const insets = useSafeAreaInsets();
   const paddingBottom = useTabBarClearance();
+  const isFocused = useIsFocused();
   const shift = useShift();
   const [cardHeight, setCardHeight] = useState(0);
   const paddingTop = insets.top + SPACING.md;
@@ -19,10 +21,13 @@ export function HomeScreen() {
   return (
     <View style={styles.screen}>
       <ScreenStatusBar style="dark" />
-      <HomeMap
-        padding={{ top: paddingTop + SIZES.control, bottom: paddingBottom + cardHeight }}
-        isWaiting={shift.status === "online"}
-      />
+      {/* A hidden map would keep its memory and its GPS watch. */}
+      {isFocused && (
+        <HomeMap
+          padding={{ top: paddingTop + SIZES.control, bottom: paddingBottom + cardHeight }}
+          isWaiting={shift.status === "online"}
+        />
+      )}
       <View style={[styles.overlay, { paddingTop, paddingBottom }]}>
         <TodayPill />
         <ShiftCard

@@ -62,3 +62,11 @@ test("the camera stays when the padding leaves no room for the bounds", () => {
   fireEvent(queryNativeMap(), "mapReady");
   expect(fitToCoordinates).not.toHaveBeenCalled();
 });
+
+test("the map starts centred on its bounds", () => {
+  renderMap();
+  expect(queryNativeMap().props.initialRegion).toMatchObject({
+    latitude: expect.closeTo(9.595, 5),
+    longitude: expect.closeTo(-13.65, 5),
+  });
+});

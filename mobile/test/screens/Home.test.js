@@ -4,6 +4,7 @@ import { Platform } from "react-native";
 import { buildCourier, buildWallet } from "../support/fixtures.js";
 import { pressAfterTapGuard } from "../support/pressAfterTapGuard.js";
 import { renderApp } from "../support/renderApp.js";
+import { pressControl } from "../support/userActions.js";
 import { getMapProps, setConnected } from "../support/workActions.js";
 
 const KIPE = { lat: 9.6005, lon: -13.6521 };
@@ -167,4 +168,11 @@ describe("the map", () => {
     const { bounds } = getMapProps();
     expect((bounds.east + bounds.west) / 2).toBeCloseTo(CONAKRY_CENTER.lon, 5);
   });
+});
+
+test("the GPS is not watched on another tab while the courier is offline", async () => {
+  const { device, services } = await renderApp();
+  await pressControl("tab", "Profile");
+  act(() => device.location.moveTo(KIPE));
+  expect(services.position.getPosition()).toEqual(CONAKRY_CENTER);
 });

@@ -1,4 +1,3 @@
-import { useIsFocused } from "@react-navigation/native";
 import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
@@ -15,7 +14,6 @@ export function HomeMap({ padding, isWaiting }) {
   const { t } = useTranslation();
   const { MapView } = useDeviceComponents();
   const position = usePosition();
-  const isFocused = useIsFocused();
   const isMotionReduced = useReducedMotion();
   const [isPanned, setIsPanned] = useState(false);
   const bounds = useMemo(
@@ -33,7 +31,7 @@ export function HomeMap({ padding, isWaiting }) {
         isAnimated={!isMotionReduced}
         onPan={() => setIsPanned(true)}
       />
-      {isWaiting && isFocused && bounds && <WaitingPulse padding={padding} />}
+      {isWaiting && bounds && <WaitingPulse padding={padding} />}
       {position && (
         <IconButton
           icon={isPanned ? "crosshairs" : "crosshairs-gps"}

@@ -1,4 +1,3 @@
-import { useIsFocused } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { AppText } from "../../../components/AppText.js";
@@ -10,7 +9,6 @@ import { WaitingBar } from "./WaitingBar.js";
 
 export function ShiftCard({ shift, onLayout }) {
   const { t } = useTranslation();
-  const isFocused = useIsFocused();
 
   return (
     <View style={styles.card} onLayout={onLayout}>
@@ -36,7 +34,7 @@ export function ShiftCard({ shift, onLayout }) {
             />
           </TapGuard>
         </View>
-        {shift.status === "online" && isFocused && <WaitingBar />}
+        {shift.status === "online" && <WaitingBar />}
       </View>
     </View>
   );
