@@ -1,6 +1,6 @@
 export const BASE_EARNING_GNF = 10_000;
-export const EARNING_PER_KILOMETER_GNF = 1500;
-export const EARNING_ROUNDING_GNF = 500;
+const EARNING_PER_KILOMETER_GNF = 1500;
+const EARNING_ROUNDING_GNF = 500;
 
 /** Returns the earning in GNF for a trip of `tripMeters`, rounded up to EARNING_ROUNDING_GNF. */
 export function calculateEarning(tripMeters) {

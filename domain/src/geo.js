@@ -1,4 +1,4 @@
-export const EARTH_RADIUS_METERS = 6_371_000;
+const EARTH_RADIUS_METERS = 6_371_000;
 export const CONAKRY_CENTER = { lat: 9.5786, lon: -13.6625 };
 
 function toRadians(degrees) {

@@ -1,8 +1,5 @@
 import { MIN_WITHDRAWAL_GNF } from "./limits.js";
 
-export const OPEN_WITHDRAWAL_STATES = ["requested", "processing"];
-export const WITHDRAWAL_STATES = [...OPEN_WITHDRAWAL_STATES, "paid", "failed"];
-
 /** Returns the error code that prevents withdrawing `amountGnf`, or null. */
 export function getWithdrawalRefusal({ amountGnf, balanceGnf, hasOpenWithdrawal }) {
   if (amountGnf < MIN_WITHDRAWAL_GNF) return "below_minimum";

@@ -1,17 +1,12 @@
-import { addDays, getStartOfDay } from "@kolikry/domain";
 import sql, { empty } from "sql-template-tag";
+import { createDateRangeCondition } from "../platform/dateRanges.js";
 import { queryPage } from "../platform/pagination.js";
 
-/** Records that `reviewerId` applied `action` to each of `subjectIds`. */
-export async function recordAuditEntries(transaction, entries) {
+export async function insertAuditEntries(client, entries) {
   const { reviewerId, action, subjectType, subjectIds, createdAt } = entries;
-  await transaction.executeStatement(sql`
+  await client.executeStatement(sql`
     INSERT INTO audit_entries (reviewer_id, action, subject_type, subject_id, created_at)
     SELECT ${reviewerId}, ${action}, ${subjectType}, unnest(${subjectIds}::uuid[]), ${createdAt}`);
-}
-
-export function recordAuditEntry(transaction, { subjectId, ...entry }) {
-  return recordAuditEntries(transaction, { ...entry, subjectIds: [subjectId] });
 }
 
 /** Names are joined when read, so that those of deleted couriers disappear from the log. */
@@ -32,7 +27,6 @@ export function listAuditEntries(client, query) {
       ${action ? sql`AND entry.action = ${action}` : empty}
       ${subjectType ? sql`AND entry.subject_type = ${subjectType}` : empty}
       ${subjectId ? sql`AND entry.subject_id = ${subjectId}` : empty}
-      ${from ? sql`AND entry.created_at >= ${getStartOfDay(from)}` : empty}
-      ${to ? sql`AND entry.created_at < ${getStartOfDay(addDays(to, 1))}` : empty}`;
+      AND ${createDateRangeCondition(sql`entry.created_at`, { from, to })}`;
   return queryPage(client, statement, { sortKey: "createdAt", cursor, limit });
 }

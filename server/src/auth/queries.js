@@ -1,10 +1,5 @@
-import sql, { empty } from "sql-template-tag";
+import sql from "sql-template-tag";
 import { insertRow, updateRow } from "../platform/rows.js";
-
-/** Serializes code requests across processes, so that parallel ones cannot exceed a rate limit. */
-export async function lockCodeRequests(transaction) {
-  await transaction.executeStatement(sql`SELECT pg_advisory_xact_lock(hashtext('code_requests'))`);
-}
 
 /** Serializes the verifications of `phone` and returns its current code, or null. */
 export async function lockCurrentCode(transaction, phone) {
@@ -12,16 +7,6 @@ export async function lockCurrentCode(transaction, phone) {
   return transaction.queryRow(sql`
     SELECT * FROM sign_in_codes WHERE phone = ${phone} AND code_hash IS NOT NULL
     ORDER BY created_at DESC LIMIT 1`);
-}
-
-/** Returns the `rank`-th newest code created after `since` that matches `phone` and `ipHash`, if given. */
-export function findNthNewestCode(client, { rank, since, phone, ipHash }) {
-  return client.queryRow(sql`
-    SELECT created_at FROM sign_in_codes
-    WHERE created_at > ${since}
-      ${phone ? sql`AND phone = ${phone}` : empty}
-      ${ipHash ? sql`AND ip_hash = ${ipHash}` : empty}
-    ORDER BY created_at DESC OFFSET ${rank - 1} LIMIT 1`);
 }
 
 export function insertCode(client, values) {

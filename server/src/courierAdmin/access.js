@@ -1,4 +1,4 @@
-import { recordAuditEntry } from "../audit/queries.js";
+import { auditAction } from "../audit/service.js";
 import { lockCourier } from "../couriers/queries.js";
 import { ApiError, createNotFoundError } from "../platform/errors.js";
 import { publishEvent } from "../platform/events.js";
@@ -14,13 +14,12 @@ export async function lockCourierInStatus(transaction, courierId, statuses) {
   return courier;
 }
 
-export function auditCourierAction({ clock }, client, { reviewerId, action, courierId }) {
-  const subject = { subjectType: "courier", subjectId: courierId };
-  return recordAuditEntry(client, { reviewerId, action, ...subject, createdAt: clock.now() });
-}
-
-/** Audits `change` ({reviewerId, action, courierId}) and sends the courier's phone the new data. */
-export async function recordCourierChange(dependencies, transaction, change) {
-  await auditCourierAction(dependencies, transaction, change);
-  await publishEvent(transaction, { type: "status", courierId: change.courierId });
+/** Audits `action` and sends the courier's phone the new data. */
+export async function recordCourierChange(
+  dependencies,
+  transaction,
+  { reviewerId, action, courierId },
+) {
+  await auditAction(dependencies, transaction, { reviewerId, action, subjectId: courierId });
+  await publishEvent(transaction, { type: "status", courierId });
 }

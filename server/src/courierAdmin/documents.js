@@ -1,8 +1,9 @@
 import { VERIFIED_STATUSES } from "@kolikry/domain";
+import { auditAction } from "../audit/service.js";
 import { reencodeJpeg } from "../documents/image.js";
 import { findDocumentImage, replaceDocument } from "../documents/queries.js";
 import { createNotFoundError } from "../platform/errors.js";
-import { auditCourierAction, lockCourierInStatus, recordCourierChange } from "./access.js";
+import { lockCourierInStatus, recordCourierChange } from "./access.js";
 
 export function serializeReviewerDocument(document) {
   return { ...document, fileUrl: `/admin/documents/${document.id}/file` };
@@ -13,8 +14,8 @@ export async function viewDocument(dependencies, reviewerId, documentId) {
   const { database } = dependencies;
   const image = await findDocumentImage(database, documentId);
   if (!image) throw createNotFoundError("Document", documentId);
-  const view = { reviewerId, action: "document_viewed", courierId: image.courierId };
-  await auditCourierAction(dependencies, database, view);
+  const view = { reviewerId, action: "document_viewed", subjectId: image.courierId };
+  await auditAction(dependencies, database, view);
   return image.jpeg;
 }
 

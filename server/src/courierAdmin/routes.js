@@ -6,7 +6,7 @@ import {
   createObjectSchema,
   createPageQuerySchema,
   createTextSchema,
-  ID_PARAMS_SCHEMA,
+  ID_ROUTE_SCHEMA,
   PHONE_INPUT_SCHEMA,
 } from "../platform/schemas.js";
 import { createAdministratorOptions } from "../reviewers/access.js";
@@ -21,7 +21,6 @@ import { renewDocument, viewDocument } from "./documents.js";
 import { getCourierProfile, getCouriers } from "./service.js";
 
 const TEXT_SCHEMA = createTextSchema(MAX_NAME_LENGTH);
-const ID_SCHEMA = { params: ID_PARAMS_SCHEMA };
 const LIST_SCHEMA = {
   querystring: createPageQuerySchema({
     search: TEXT_SCHEMA,
@@ -29,11 +28,17 @@ const LIST_SCHEMA = {
     isOnline: { type: "boolean", const: true },
   }),
 };
-const LEDGER_SCHEMA = { ...ID_SCHEMA, querystring: createPageQuerySchema() };
-const SUSPENSION_SCHEMA = { ...ID_SCHEMA, body: createObjectSchema({ reason: REASON_SCHEMA }) };
-const PHONE_SCHEMA = { ...ID_SCHEMA, body: createObjectSchema({ phone: PHONE_INPUT_SCHEMA }) };
+const LEDGER_SCHEMA = { ...ID_ROUTE_SCHEMA, querystring: createPageQuerySchema() };
+const SUSPENSION_SCHEMA = {
+  ...ID_ROUTE_SCHEMA,
+  body: createObjectSchema({ reason: REASON_SCHEMA }),
+};
+const PHONE_SCHEMA = {
+  ...ID_ROUTE_SCHEMA,
+  body: createObjectSchema({ phone: PHONE_INPUT_SCHEMA }),
+};
 const UPDATE_SCHEMA = {
-  ...ID_SCHEMA,
+  ...ID_ROUTE_SCHEMA,
   body: createObjectSchema(
     {},
     {
@@ -52,7 +57,7 @@ export function registerCourierAdminRoutes(server, dependencies) {
     getCouriers(dependencies, query),
   );
 
-  server.get("/admin/couriers/:id", { schema: ID_SCHEMA }, ({ params }) =>
+  server.get("/admin/couriers/:id", { schema: ID_ROUTE_SCHEMA }, ({ params }) =>
     getCourierProfile(dependencies, params.id),
   );
 
@@ -70,8 +75,10 @@ export function registerCourierAdminRoutes(server, dependencies) {
     ({ reviewer, params, body }) => suspendCourier(dependencies, reviewer.id, params.id, body),
   );
 
-  server.post("/admin/couriers/:id/reinstate", { schema: ID_SCHEMA }, ({ reviewer, params }) =>
-    reinstateCourier(dependencies, reviewer.id, params.id),
+  server.post(
+    "/admin/couriers/:id/reinstate",
+    { schema: ID_ROUTE_SCHEMA },
+    ({ reviewer, params }) => reinstateCourier(dependencies, reviewer.id, params.id),
   );
 
   server.put(
@@ -80,11 +87,11 @@ export function registerCourierAdminRoutes(server, dependencies) {
     ({ reviewer, params, body }) => changeCourierPhone(dependencies, reviewer.id, params.id, body),
   );
 
-  server.post("/admin/couriers/:id/documents", { schema: ID_SCHEMA }, async (request) =>
+  server.post("/admin/couriers/:id/documents", { schema: ID_ROUTE_SCHEMA }, async (request) =>
     renewDocument(dependencies, request.reviewer.id, request.params.id, await readUpload(request)),
   );
 
-  server.get("/admin/documents/:id/file", { schema: ID_SCHEMA }, async (request, reply) => {
+  server.get("/admin/documents/:id/file", { schema: ID_ROUTE_SCHEMA }, async (request, reply) => {
     const jpeg = await viewDocument(dependencies, request.reviewer.id, request.params.id);
     return sendDocumentImage(reply, jpeg);
   });

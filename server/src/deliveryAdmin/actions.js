@@ -1,6 +1,6 @@
 // Each action returns the delivery's detail as it is after the commit.
 import { canMarkDelivered } from "@kolikry/domain";
-import { recordAuditEntry } from "../audit/queries.js";
+import { auditAction } from "../audit/service.js";
 import { lockCourier } from "../couriers/queries.js";
 import { findDelivery, lockDelivery, updateDelivery } from "../deliveries/queries.js";
 import { cancelDelivery, completeDelivery } from "../deliveries/transitions.js";
@@ -26,11 +26,6 @@ async function lockCourierAndDelivery(transaction, deliveryId) {
   return { courier, delivery };
 }
 
-function auditDeliveryAction({ clock }, client, { reviewerId, action, deliveryId }) {
-  const subject = { subjectType: "delivery", subjectId: deliveryId };
-  return recordAuditEntry(client, { reviewerId, action, ...subject, createdAt: clock.now() });
-}
-
 /** `expectedCourierId` is the courier that the reviewer saw on the delivery, or null. */
 export async function cancelDeliveryAsReviewer(dependencies, reviewerId, deliveryId, input) {
   await dependencies.database.runTransaction(async (transaction) => {
@@ -40,8 +35,8 @@ export async function cancelDeliveryAsReviewer(dependencies, reviewerId, deliver
     const cancellation = { cancelledBy: "reviewer", cancelReason: "reviewer_cancelled" };
     await cancelDelivery(dependencies, transaction, delivery, cancellation);
     if (courierId) await publishEvent(transaction, { type: "delivery", courierId, deliveryId });
-    const entry = { reviewerId, action: "delivery_cancelled", deliveryId };
-    await auditDeliveryAction(dependencies, transaction, entry);
+    const entry = { reviewerId, action: "delivery_cancelled", subjectId: deliveryId };
+    await auditAction(dependencies, transaction, entry);
   });
   return getDeliveryDetail(dependencies, deliveryId);
 }
@@ -53,8 +48,8 @@ export async function markDeliveryDelivered(dependencies, reviewerId, deliveryId
     if (!courier) throw new ApiError("invalid_status", `Courier ${delivery.courierId} was deleted`);
     await completeDelivery(dependencies, transaction, delivery);
     await publishEvent(transaction, { type: "delivery", courierId: courier.id, deliveryId });
-    const entry = { reviewerId, action: "delivery_marked_delivered", deliveryId };
-    await auditDeliveryAction(dependencies, transaction, entry);
+    const entry = { reviewerId, action: "delivery_marked_delivered", subjectId: deliveryId };
+    await auditAction(dependencies, transaction, entry);
   });
   return getDeliveryDetail(dependencies, deliveryId);
 }
@@ -67,8 +62,8 @@ export async function markFlagHandled(dependencies, reviewerId, deliveryId, { fl
     const flags = delivery.flags.filter((storedFlag) => storedFlag !== flag);
     await updateDelivery(transaction, deliveryId, { flags });
     await insertHandledFlag(transaction, { deliveryId, flag, reviewerId, handledAt: clock.now() });
-    const entry = { reviewerId, action: "delivery_flag_handled", deliveryId };
-    await auditDeliveryAction(dependencies, transaction, entry);
+    const entry = { reviewerId, action: "delivery_flag_handled", subjectId: deliveryId };
+    await auditAction(dependencies, transaction, entry);
   });
   return getDeliveryDetail(dependencies, deliveryId);
 }

@@ -1,6 +1,6 @@
-import { addDays, getStartOfDay } from "@kolikry/domain";
 import sql, { empty } from "sql-template-tag";
 import { IS_ACTIVE_DELIVERY, IS_UNASSIGNED_DELIVERY } from "../deliveries/queries.js";
+import { createDateRangeCondition } from "../platform/dateRanges.js";
 import { queryPage } from "../platform/pagination.js";
 import { insertRow } from "../platform/rows.js";
 import { createShortIdCondition } from "../platform/shortIds.js";
@@ -39,8 +39,7 @@ function createFilterCondition({ view, courierId, from, to }, now) {
   };
   return sql`${conditionsByView[view]}
     ${courierId ? sql`AND courier_id = ${courierId}` : empty}
-    ${from ? sql`AND created_at >= ${getStartOfDay(from)}` : empty}
-    ${to ? sql`AND created_at < ${getStartOfDay(addDays(to, 1))}` : empty}`;
+    AND ${createDateRangeCondition(sql`created_at`, { from, to })}`;
 }
 
 /** A `search` by short ID covers every delivery, whatever the other filters. */
@@ -83,5 +82,5 @@ export function listHandledFlags(client, deliveryId) {
 }
 
 export function insertHandledFlag(client, values) {
-  return insertRow(client, "handledDeliveryFlags", values);
+  return insertRow(client, "handled_delivery_flags", values);
 }

@@ -4,14 +4,13 @@ import {
   createObjectSchema,
   createPageQuerySchema,
   DATE_SCHEMA,
-  ID_PARAMS_SCHEMA,
+  ID_ROUTE_SCHEMA,
   UUID_SCHEMA,
 } from "../platform/schemas.js";
 import { SHORT_ID_SEARCH_SCHEMA } from "../platform/shortIds.js";
 import { cancelDeliveryAsReviewer, markDeliveryDelivered, markFlagHandled } from "./actions.js";
 import { getDeliveries, getDeliveryDetail } from "./service.js";
 
-const ID_SCHEMA = { params: ID_PARAMS_SCHEMA };
 const LIST_SCHEMA = {
   querystring: createPageQuerySchema({
     view: { ...createEnumSchema(DELIVERY_VIEWS), default: "all" },
@@ -22,11 +21,11 @@ const LIST_SCHEMA = {
   }),
 };
 const CANCELLATION_SCHEMA = {
-  ...ID_SCHEMA,
+  ...ID_ROUTE_SCHEMA,
   body: createObjectSchema({ expectedCourierId: { ...UUID_SCHEMA, nullable: true } }),
 };
 const FLAG_SCHEMA = {
-  ...ID_SCHEMA,
+  ...ID_ROUTE_SCHEMA,
   body: createObjectSchema({ flag: createEnumSchema(STORED_DELIVERY_FLAGS) }),
 };
 
@@ -35,7 +34,7 @@ export function registerDeliveryAdminRoutes(server, dependencies) {
     getDeliveries(dependencies, query),
   );
 
-  server.get("/admin/deliveries/:id", { schema: ID_SCHEMA }, ({ params }) =>
+  server.get("/admin/deliveries/:id", { schema: ID_ROUTE_SCHEMA }, ({ params }) =>
     getDeliveryDetail(dependencies, params.id),
   );
 
@@ -46,8 +45,10 @@ export function registerDeliveryAdminRoutes(server, dependencies) {
       cancelDeliveryAsReviewer(dependencies, reviewer.id, params.id, body),
   );
 
-  server.post("/admin/deliveries/:id/deliver", { schema: ID_SCHEMA }, ({ reviewer, params }) =>
-    markDeliveryDelivered(dependencies, reviewer.id, params.id),
+  server.post(
+    "/admin/deliveries/:id/deliver",
+    { schema: ID_ROUTE_SCHEMA },
+    ({ reviewer, params }) => markDeliveryDelivered(dependencies, reviewer.id, params.id),
   );
 
   server.post(

@@ -1,6 +1,6 @@
 // A `change` is `{reviewerId, merchantId}`: the administrator who acts and the merchant that changes.
 import { normalizeText } from "@kolikry/domain";
-import { recordAuditEntry } from "../audit/queries.js";
+import { auditAction } from "../audit/service.js";
 import { createNotFoundError, createValidationError } from "../platform/errors.js";
 import { issueApiKey } from "./apiKeys.js";
 import {
@@ -13,17 +13,13 @@ import {
   updateApiKey,
 } from "./queries.js";
 
-function auditMerchantAction({ clock }, transaction, { reviewerId, merchantId }, action) {
-  const subject = { subjectType: "merchant", subjectId: merchantId };
-  return recordAuditEntry(transaction, { reviewerId, action, ...subject, createdAt: clock.now() });
-}
-
 /** Locks the merchant, audits `action`, and returns the result of `callback(transaction, merchant)`. */
 export function changeMerchant(dependencies, change, action, callback) {
   return dependencies.database.runTransaction(async (transaction) => {
     const merchant = await lockMerchant(transaction, change.merchantId);
     if (!merchant) throw createNotFoundError("Merchant", change.merchantId);
-    await auditMerchantAction(dependencies, transaction, change, action);
+    const entry = { reviewerId: change.reviewerId, action, subjectId: merchant.id };
+    await auditAction(dependencies, transaction, entry);
     return callback(transaction, merchant);
   });
 }
@@ -44,8 +40,8 @@ export async function createMerchant(dependencies, reviewerId, input) {
   if (!name) throw createValidationError({ name: "required" });
   return database.runTransaction(async (transaction) => {
     const { id: merchantId } = await insertMerchant(transaction, { name, createdAt: clock.now() });
-    const change = { reviewerId, merchantId };
-    await auditMerchantAction(dependencies, transaction, change, "merchant_created");
+    const entry = { reviewerId, action: "merchant_created", subjectId: merchantId };
+    await auditAction(dependencies, transaction, entry);
     return findMerchant(transaction, merchantId);
   });
 }

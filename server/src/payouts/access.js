@@ -1,4 +1,3 @@
-import { recordAuditEntries } from "../audit/queries.js";
 import { ApiError, createNotFoundError } from "../platform/errors.js";
 import { lockWithdrawals } from "./queries.js";
 
@@ -13,9 +12,4 @@ export async function lockExistingWithdrawals(transaction, withdrawalIds) {
 
 export function createWithdrawalError(code, { id, state, claimedBy }) {
   return new ApiError(code, `Withdrawal ${id} has state ${state} and claimedBy ${claimedBy}`);
-}
-
-export function auditWithdrawalAction({ clock }, client, { reviewerId, action, withdrawals }) {
-  const subject = { subjectType: "withdrawal", subjectIds: withdrawals.map(({ id }) => id) };
-  return recordAuditEntries(client, { reviewerId, action, ...subject, createdAt: clock.now() });
 }

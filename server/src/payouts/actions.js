@@ -1,4 +1,5 @@
 import { isRemainderBelowMinimum, MIN_WITHDRAWAL_GNF, VERIFIED_STATUSES } from "@kolikry/domain";
+import { auditAction } from "../audit/service.js";
 import { lockCourierInStatus } from "../courierAdmin/access.js";
 import { ApiError, createValidationError } from "../platform/errors.js";
 import { parseOptionalText, requireReason } from "../platform/freeText.js";
@@ -6,7 +7,7 @@ import { findReviewer } from "../reviewers/queries.js";
 import { findWallet } from "../wallet/queries.js";
 import { findOpenWithdrawal } from "../withdrawals/queries.js";
 import { openWithdrawal } from "../withdrawals/service.js";
-import { auditWithdrawalAction, createWithdrawalError, lockExistingWithdrawals } from "./access.js";
+import { createWithdrawalError, lockExistingWithdrawals } from "./access.js";
 import { findPayout, updateWithdrawals } from "./queries.js";
 import { CLAIM_TRANSITION, SETTLEMENT_TRANSITION } from "./transitions.js";
 
@@ -77,8 +78,8 @@ export function reassignWithdrawal(dependencies, reviewerId, withdrawalId, input
     }
     const values = { claimedBy: claimantId, reassignedAt: clock.now(), exportId: null };
     await updateWithdrawals(transaction, [withdrawal], values);
-    const entry = { reviewerId, action: "withdrawal_reassigned", withdrawals: [withdrawal] };
-    await auditWithdrawalAction(dependencies, transaction, entry);
+    const entry = { reviewerId, action: "withdrawal_reassigned", subjectId: withdrawal.id };
+    await auditAction(dependencies, transaction, entry);
     return findPayout(transaction, withdrawalId);
   });
 }
@@ -104,8 +105,8 @@ export function openClosingWithdrawal(dependencies, reviewerId, courierId) {
       isClosing: true,
       createdAt: clock.now(),
     });
-    const entry = { reviewerId, action: "closing_withdrawal_opened", withdrawals: [withdrawal] };
-    await auditWithdrawalAction(dependencies, transaction, entry);
+    const entry = { reviewerId, action: "closing_withdrawal_opened", subjectId: withdrawal.id };
+    await auditAction(dependencies, transaction, entry);
     return findPayout(transaction, withdrawal.id);
   });
 }

@@ -1,8 +1,9 @@
 // Creating an export and downloading it are separate calls, so that a lost download can be repeated.
 import { randomUUID } from "node:crypto";
 import { canExportWithdrawal } from "@kolikry/domain";
+import { auditBatchAction } from "../audit/service.js";
 import { ApiError } from "../platform/errors.js";
-import { auditWithdrawalAction, lockExistingWithdrawals } from "./access.js";
+import { lockExistingWithdrawals } from "./access.js";
 import { formatPayoutCsv } from "./csv.js";
 import { listExportedPayouts, updateWithdrawals } from "./queries.js";
 
@@ -20,8 +21,8 @@ export function createExport(dependencies, reviewerId, { withdrawalIds }) {
     }
     const exportId = randomUUID();
     await updateWithdrawals(transaction, withdrawals, { exportId, exportedAt: clock.now() });
-    const entry = { reviewerId, action: "withdrawal_exported", withdrawals };
-    await auditWithdrawalAction(dependencies, transaction, entry);
+    const entry = { reviewerId, action: "withdrawal_exported", subjects: withdrawals };
+    await auditBatchAction(dependencies, transaction, entry);
     return { id: exportId, withdrawalIds: withdrawals.map(({ id }) => id) };
   });
 }
@@ -34,8 +35,8 @@ export function downloadExport(dependencies, reviewerId, exportId, { locale }) {
       const message = `Export ${exportId} has no open claim of reviewer ${reviewerId}`;
       throw new ApiError("nothing_to_export", message);
     }
-    const entry = { reviewerId, action: "withdrawal_downloaded", withdrawals: payouts };
-    await auditWithdrawalAction(dependencies, transaction, entry);
+    const entry = { reviewerId, action: "withdrawal_downloaded", subjects: payouts };
+    await auditBatchAction(dependencies, transaction, entry);
     return formatPayoutCsv(payouts, locale);
   });
 }

@@ -1,3 +1,4 @@
+import { ID_ROUTE_SCHEMA } from "../platform/schemas.js";
 import { createAdministratorOptions } from "../reviewers/access.js";
 import {
   claimWithdrawal,
@@ -12,7 +13,6 @@ import {
   BATCH_SCHEMA,
   BATCH_SETTLEMENT_SCHEMA,
   DOWNLOAD_SCHEMA,
-  ID_SCHEMA,
   LIST_SCHEMA,
   REASSIGNMENT_SCHEMA,
   SETTLEMENT_SCHEMA,
@@ -33,7 +33,7 @@ export function registerPayoutRoutes(server, dependencies) {
     claimWithdrawals(dependencies, reviewer.id, body),
   );
 
-  server.post("/admin/withdrawals/:id/claim", { schema: ID_SCHEMA }, ({ reviewer, params }) =>
+  server.post("/admin/withdrawals/:id/claim", { schema: ID_ROUTE_SCHEMA }, ({ reviewer, params }) =>
     claimWithdrawal(dependencies, reviewer.id, params.id),
   );
 
@@ -57,7 +57,7 @@ export function registerPayoutRoutes(server, dependencies) {
 
   server.post(
     "/admin/couriers/:id/closing-withdrawal",
-    { schema: ID_SCHEMA },
+    { schema: ID_ROUTE_SCHEMA },
     ({ reviewer, params }) => openClosingWithdrawal(dependencies, reviewer.id, params.id),
   );
 

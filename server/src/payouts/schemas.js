@@ -12,7 +12,7 @@ import {
   createObjectSchema,
   createPageQuerySchema,
   createTextSchema,
-  ID_PARAMS_SCHEMA,
+  ID_ROUTE_SCHEMA,
   UUID_SCHEMA,
 } from "../platform/schemas.js";
 import { SHORT_ID_SEARCH_SCHEMA } from "../platform/shortIds.js";
@@ -29,10 +29,9 @@ function createSettlementSchema(requiredProperties) {
   );
 }
 
-export const ID_SCHEMA = { params: ID_PARAMS_SCHEMA };
 export const SUMMARY_SCHEMA = { querystring: createObjectSchema({}, OPERATOR_FILTER) };
 export const BATCH_SCHEMA = { body: createObjectSchema(BATCH_PROPERTIES) };
-export const SETTLEMENT_SCHEMA = { ...ID_SCHEMA, body: createSettlementSchema() };
+export const SETTLEMENT_SCHEMA = { ...ID_ROUTE_SCHEMA, body: createSettlementSchema() };
 export const BATCH_SETTLEMENT_SCHEMA = { body: createSettlementSchema(BATCH_PROPERTIES) };
 
 export const LIST_SCHEMA = {
@@ -44,12 +43,12 @@ export const LIST_SCHEMA = {
 };
 
 export const REASSIGNMENT_SCHEMA = {
-  ...ID_SCHEMA,
+  ...ID_ROUTE_SCHEMA,
   body: createObjectSchema({ claimantId: UUID_SCHEMA, expectedClaimantId: UUID_SCHEMA }),
 };
 
 export const DOWNLOAD_SCHEMA = {
-  ...ID_SCHEMA,
+  ...ID_ROUTE_SCHEMA,
   querystring: createObjectSchema(
     {},
     { locale: { ...createEnumSchema(LOCALES), default: DEFAULT_LOCALE } },

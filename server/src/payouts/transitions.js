@@ -1,9 +1,9 @@
 // A reviewer pays only what they have claimed, so these transitions are what prevents a double payment.
 // `getRefusal` returns the error code for one locked withdrawal, or null. `applyChange` takes the rest.
 import { isClaimedBy } from "@kolikry/domain";
+import { auditBatchAction } from "../audit/service.js";
 import { publishEvents } from "../platform/events.js";
 import { recordTransaction } from "../wallet/ledger.js";
-import { auditWithdrawalAction } from "./access.js";
 import { updateWithdrawals } from "./queries.js";
 
 function publishWalletEvents(transaction, withdrawals) {
@@ -33,8 +33,8 @@ export const CLAIM_TRANSITION = {
     };
     await updateWithdrawals(transaction, withdrawals, values);
     await publishWalletEvents(transaction, withdrawals);
-    const action = "withdrawal_claimed";
-    await auditWithdrawalAction(dependencies, transaction, { reviewerId, action, withdrawals });
+    const entry = { reviewerId, action: "withdrawal_claimed", subjects: withdrawals };
+    await auditBatchAction(dependencies, transaction, entry);
   },
 };
 
@@ -52,6 +52,7 @@ export const SETTLEMENT_TRANSITION = {
     if (isPaid) await publishWalletEvents(transaction, withdrawals);
     else await reverseWithdrawals(transaction, withdrawals, settledAt);
     const action = isPaid ? "withdrawal_paid" : "withdrawal_failed";
-    await auditWithdrawalAction(dependencies, transaction, { reviewerId, action, withdrawals });
+    const entry = { reviewerId, action, subjects: withdrawals };
+    await auditBatchAction(dependencies, transaction, entry);
   },
 };

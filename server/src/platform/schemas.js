@@ -39,3 +39,4 @@ export const LONGITUDE_SCHEMA = { type: "number", minimum: -180, maximum: 180 };
 export const PHONE_INPUT_SCHEMA = createTextSchema(MAX_PHONE_INPUT_LENGTH);
 export const POINT_PROPERTIES = { lat: LATITUDE_SCHEMA, lon: LONGITUDE_SCHEMA };
 export const ID_PARAMS_SCHEMA = createObjectSchema({ id: UUID_SCHEMA });
+export const ID_ROUTE_SCHEMA = { params: ID_PARAMS_SCHEMA };

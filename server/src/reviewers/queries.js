@@ -1,4 +1,4 @@
-import sql, { empty } from "sql-template-tag";
+import sql from "sql-template-tag";
 import { queryPage } from "../platform/pagination.js";
 import { insertRow, updateRow } from "../platform/rows.js";
 
@@ -87,24 +87,8 @@ export function deleteCredentialsExpiredAt(client, now) {
   return deleteSessionsAndTokens(client, sql`expires_at <= ${now}`);
 }
 
-/** Serializes attempts across processes, so that parallel ones cannot exceed a rate limit. */
-export async function lockAttempts(transaction) {
-  await transaction.executeStatement(sql`
-    SELECT pg_advisory_xact_lock(hashtext('reviewer_attempts'))`);
-}
-
 export function insertAttempt(client, values) {
   return insertRow(client, "reviewer_attempts", values);
-}
-
-/** Returns the `rank`-th newest attempt after `since` that matches `emailHash` and `ipHash`, if given. */
-export function findNthNewestAttempt(client, { kind, rank, since, emailHash, ipHash }) {
-  return client.queryRow(sql`
-    SELECT created_at FROM reviewer_attempts
-    WHERE kind = ${kind} AND created_at > ${since}
-      ${emailHash ? sql`AND email_hash = ${emailHash}` : empty}
-      ${ipHash ? sql`AND ip_hash = ${ipHash}` : empty}
-    ORDER BY created_at DESC OFFSET ${rank - 1} LIMIT 1`);
 }
 
 export function deleteAttempts(client, { emailHash, ipHash }) {

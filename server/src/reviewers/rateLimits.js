@@ -1,8 +1,7 @@
-import { MINUTE_MS, SECOND_MS } from "@kolikry/domain";
-import { subtractDuration } from "../platform/clock.js";
-import { ApiError } from "../platform/errors.js";
+import { MINUTE_MS } from "@kolikry/domain";
 import { hashWithSecret } from "../platform/keyedHash.js";
-import { deleteAttempts, findNthNewestAttempt, insertAttempt, lockAttempts } from "./queries.js";
+import { enforceRateLimits } from "../platform/rateLimits.js";
+import { deleteAttempts, insertAttempt } from "./queries.js";
 
 export const ATTEMPT_WINDOW_MS = 15 * MINUTE_MS;
 // The lowest limit is per pair, so that one remote client cannot lock a reviewer out.
@@ -15,26 +14,22 @@ function hashSource(config, { email, ip }) {
 }
 
 /** Counts an attempt of `kind` from `source` ({email, ip}), or throws rate_limited. */
-export function recordAttempt({ config, database, clock }, kind, source) {
+export function recordAttempt(dependencies, kind, source) {
+  const { config, database, clock } = dependencies;
   const { emailHash, ipHash } = hashSource(config, source);
+  const attempt = { kind, emailHash, ipHash };
   const limits = [
-    { emailHash, ipHash, maxCount: MAX_ATTEMPTS_PER_EMAIL_AND_IP },
-    { emailHash, maxCount: MAX_ATTEMPTS_PER_EMAIL },
-    { ipHash, maxCount: MAX_ATTEMPTS_PER_IP },
-  ];
+    {
+      scope: "pair of email and IP address",
+      filter: attempt,
+      maxCount: MAX_ATTEMPTS_PER_EMAIL_AND_IP,
+    },
+    { scope: "email", filter: { kind, emailHash }, maxCount: MAX_ATTEMPTS_PER_EMAIL },
+    { scope: "IP address", filter: { kind, ipHash }, maxCount: MAX_ATTEMPTS_PER_IP },
+  ].map((limit) => ({ ...limit, windowMs: ATTEMPT_WINDOW_MS }));
   return database.runTransaction(async (transaction) => {
-    await lockAttempts(transaction);
-    const since = subtractDuration(clock.now(), ATTEMPT_WINDOW_MS);
-    for (const { maxCount, ...hashes } of limits) {
-      const filter = { ...hashes, kind, since, rank: maxCount };
-      const oldestAttempt = await findNthNewestAttempt(transaction, filter);
-      if (oldestAttempt) {
-        const message = `${kind} is limited to ${maxCount} attempts per ${ATTEMPT_WINDOW_MS / SECOND_MS} s`;
-        const retryAfterSeconds = Math.ceil((oldestAttempt.createdAt - since) / SECOND_MS);
-        throw new ApiError("rate_limited", message, { retryAfterSeconds });
-      }
-    }
-    await insertAttempt(transaction, { kind, emailHash, ipHash, createdAt: clock.now() });
+    await enforceRateLimits(dependencies, transaction, "reviewer_attempts", limits);
+    await insertAttempt(transaction, { ...attempt, createdAt: clock.now() });
   });
 }
 

@@ -1,8 +1,8 @@
 import { DEFAULT_LOCALE, normalizeEmail } from "@kolikry/domain";
+import { auditAction } from "../audit/service.js";
 import { subtractDuration } from "../platform/clock.js";
 import { ApiError } from "../platform/errors.js";
 import { hashToken } from "../platform/tokens.js";
-import { auditAccountAction } from "./audit.js";
 import { enqueuePasswordMail } from "./passwordLinks.js";
 import { hashPassword, verifyPassword } from "./passwords.js";
 import {
@@ -36,18 +36,17 @@ export async function signIn(dependencies, { email: input, password, ip }) {
     if (status !== "active" || passwordHash !== reviewer.passwordHash)
       throw createCredentialsError();
     await clearAttempts(dependencies, transaction, { email, ip });
-    await auditAccountAction(dependencies, transaction, {
-      actorId: reviewer.id,
-      action: "signed_in",
-    });
+    const entry = { reviewerId: reviewer.id, action: "signed_in", subjectId: reviewer.id };
+    await auditAction(dependencies, transaction, entry);
     return startReviewerSession(transaction, reviewer.id, clock.now());
   });
 }
 
-export function signOut(dependencies, actorId, sessionToken) {
+export function signOut(dependencies, reviewerId, sessionToken) {
   return dependencies.database.runTransaction(async (transaction) => {
     await deleteSession(transaction, hashToken(sessionToken));
-    await auditAccountAction(dependencies, transaction, { actorId, action: "signed_out" });
+    const entry = { reviewerId, action: "signed_out", subjectId: reviewerId };
+    await auditAction(dependencies, transaction, entry);
   });
 }
 
@@ -85,7 +84,8 @@ export async function setPassword(dependencies, { token, password, ip }) {
     await updateReviewer(transaction, id, { passwordHash });
     await deleteCredentialsOfReviewer(transaction, id);
     await clearAttempts(dependencies, transaction, { email, ip });
-    await auditAccountAction(dependencies, transaction, { actorId: id, action: "password_set" });
+    const entry = { reviewerId: id, action: "password_set", subjectId: id };
+    await auditAction(dependencies, transaction, entry);
     return startReviewerSession(transaction, id, clock.now());
   });
 }

@@ -1,8 +1,8 @@
 // `actorId` is the administrator who acts, and `subjectId` the account that changes.
 import { DEFAULT_LOCALE, normalizeText, parseEmail } from "@kolikry/domain";
+import { auditAction } from "../audit/service.js";
 import { isUniqueViolation } from "../platform/database.js";
 import { ApiError, assertNoFieldErrors, createNotFoundError } from "../platform/errors.js";
-import { auditAccountAction } from "./audit.js";
 import { createPasswordLink, enqueuePasswordMail } from "./passwordLinks.js";
 import {
   deleteCredentialsOfReviewer,
@@ -34,11 +34,8 @@ async function createAccount(dependencies, transaction, actorId, input) {
   const { id: subjectId } = await insertReviewer(transaction, values).catch((error) => {
     throw isUniqueViolation(error) ? new ApiError("email_taken", "email has an account") : error;
   });
-  await auditAccountAction(dependencies, transaction, {
-    actorId,
-    action: "reviewer_invited",
-    subjectId,
-  });
+  const entry = { reviewerId: actorId, action: "reviewer_invited", subjectId };
+  await auditAction(dependencies, transaction, entry);
   return findReviewer(transaction, subjectId);
 }
 
@@ -72,11 +69,8 @@ export function resendInvitation(dependencies, actorId, subjectId, { locale = DE
       throw new ApiError("invalid_status", `Reviewer ${subjectId} is ${status}, expected invited`);
     }
     await enqueuePasswordMail(transaction, subjectId, locale);
-    await auditAccountAction(dependencies, transaction, {
-      actorId,
-      action: "invitation_resent",
-      subjectId,
-    });
+    const entry = { reviewerId: actorId, action: "invitation_resent", subjectId };
+    await auditAction(dependencies, transaction, entry);
     return findReviewer(transaction, subjectId);
   });
 }
@@ -91,7 +85,8 @@ function changeAccount(dependencies, { actorId, action, subjectId }, values) {
       throw new ApiError("last_administrator", `Reviewer ${subjectId} is the last administrator`);
     }
     if (status === "disabled") await deleteCredentialsOfReviewer(transaction, subjectId);
-    await auditAccountAction(dependencies, transaction, { actorId, action, subjectId });
+    const entry = { reviewerId: actorId, action, subjectId };
+    await auditAction(dependencies, transaction, entry);
     return findReviewer(transaction, subjectId);
   });
 }
