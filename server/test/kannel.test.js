@@ -53,9 +53,10 @@ describe("the Kannel gateway", () => {
   it("fails at its timeout when Kannel does not answer", async (context) => {
     const timeout = new AbortController();
     context.mock.method(AbortSignal, "timeout", () => timeout.signal);
-    const stub = await startStub(context, () => timeout.abort());
+    const reason = new DOMException("The operation timed out", "TimeoutError");
+    const stub = await startStub(context, () => timeout.abort(reason));
 
-    await assert.rejects(sendMessage(stub), { name: "AbortError" });
+    await assert.rejects(sendMessage(stub), { name: "TimeoutError" });
   });
 
   it("reports a connection failure without the password, number or code", async (context) => {

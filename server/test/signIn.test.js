@@ -213,3 +213,27 @@ describe("a failing SMS gateway", () => {
     await expectRefusal(verification, "invalid_code");
   });
 });
+
+describe("a timeout of the SMS gateway", () => {
+  /** Requests a code whose SMS is sent although the gateway times out, and returns that code. */
+  async function requestCodeWithTimeout(context) {
+    const rejectWithTimeout = () => Promise.reject(new DOMException("Timed out", "TimeoutError"));
+    const { mock } = context.mock.method(testServer.smsGateway, "sendSms", rejectWithTimeout);
+    await expectRefusal(postCodeRequest(), "sms_unavailable");
+    return mock.calls[0].arguments[0].text.slice(0, 6);
+  }
+
+  it("counts towards MAX_CODES_PER_HOUR", async (context) => {
+    const { api } = await startSecondServer(context, testServer, { MAX_CODES_PER_HOUR: "1" });
+
+    await requestCodeWithTimeout(context);
+
+    await expectRefusal(api.post("/auth/code", { phone: "+224664000001" }), "rate_limited");
+  });
+
+  it("leaves its code valid", async (context) => {
+    const code = await requestCodeWithTimeout(context);
+
+    await expectSuccess(postCode(code));
+  });
+});

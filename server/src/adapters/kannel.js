@@ -5,7 +5,10 @@ const REQUEST_TIMEOUT_MS = 5 * SECOND_MS;
 const GSM_7_BIT_CODING = "0";
 
 export function createKannelGateway({ kannelUrl, kannelUsername, kannelPassword, smsSender }) {
-  /** Resolves once Kannel has accepted the message. It is dropped if undelivered after `ttlMs`. */
+  /**
+   * Resolves once Kannel has accepted the message, which it drops if undelivered after `ttlMs`.
+   * Rejects with an error named "TimeoutError" when Kannel does not answer.
+   */
   async function sendSms({ to, text, ttlMs }) {
     // The URL holds the password and the text, so it appears in no error and no log.
     const url = new URL("/cgi-bin/sendsms", kannelUrl);

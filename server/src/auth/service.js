@@ -50,15 +50,20 @@ export async function requestCode(dependencies, { phone: input, locale = DEFAULT
     await enforceCodeRateLimits(dependencies, transaction, { phone, ipHash });
     return insertCode(transaction, { phone, ipHash, locale, createdAt: clock.now() });
   });
+  // The hash is stored after sending, so that an unsent code gives no free attempts.
+  const activateCode = () =>
+    updateCode(database, storedCode.id, { codeHash: hashCode(config, phone, code) });
   try {
     await sendSignInSms(dependencies, { phone, locale, code });
   } catch (error) {
-    // An unsent code neither replaces the previous one nor counts towards a limit.
-    await deleteCode(database, storedCode.id);
-    throw new ApiError("sms_unavailable", "The SMS gateway refused the message", { cause: error });
+    // After a timeout the SMS may have been sent, so its code is valid and counts towards the limits.
+    if (error.name === "TimeoutError") await activateCode();
+    else await deleteCode(database, storedCode.id);
+    throw new ApiError("sms_unavailable", "The SMS gateway refused the message or timed out", {
+      cause: error,
+    });
   }
-  // Stored last, so that an unsent code gives no free attempts while the gateway is down.
-  await updateCode(database, storedCode.id, { codeHash: hashCode(config, phone, code) });
+  await activateCode();
   return { resendAfterSeconds: CODE_RESEND_DELAY_MS / SECOND_MS };
 }
 
