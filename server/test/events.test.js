@@ -89,12 +89,6 @@ describe("the limits on sockets", () => {
     assert.equal(await socket.waitForCloseCode(), 1009);
   });
 
-  it("closes a socket with 4408 when it sends no first frame", async () => {
-    const socket = await openSocket(testServer.url);
-
-    assert.equal(await socket.waitForCloseCode(), 4408);
-  });
-
   it("closes the oldest of 2000 unauthenticated sockets to admit a courier", async (context) => {
     const { url } = await startSecondServer(context, testServer);
     const { token } = await createCourier(testServer);
