@@ -1,13 +1,15 @@
 import assert from "node:assert/strict";
 import { readFile } from "node:fs/promises";
 import { describe, it } from "node:test";
-import { sendInParallel } from "@kolikry/server/test/support/apiClient.js";
+import { MINUTE_MS } from "@kolikry/domain";
+import { expectSuccess, sendInParallel } from "@kolikry/server/test/support/apiClient.js";
 import { assertFields } from "@kolikry/server/test/support/assertFields.js";
 import { createCourier, getWallet } from "@kolikry/server/test/support/courierFixtures.js";
 import { createMerchant } from "@kolikry/server/test/support/deliveryFixtures.js";
 import {
   claimWithdrawal,
   createWithdrawal,
+  settleWithdrawal,
 } from "@kolikry/server/test/support/operationsFixtures.js";
 import {
   createAdministrator,
@@ -17,9 +19,20 @@ import { waitUntil } from "@kolikry/server/test/support/waitUntil.js";
 import { assertAccessible } from "./support/accessibility.js";
 import { clickButton, countClicks } from "./support/clicks.js";
 import { typeAndPress, waitForFocus } from "./support/keyboard.js";
+import { triggerRefresh } from "./support/refresh.js";
 import { setUpBackoffice } from "./support/setUpBackoffice.js";
 
 const { testServer, openPage } = setUpBackoffice();
+
+async function createWithdrawals(withdrawalCount) {
+  const merchant = await createMerchant(testServer);
+  return sendInParallel(withdrawalCount, (index) =>
+    createWithdrawal(testServer, {
+      merchant,
+      courierValues: { phone: `+224${622_000_000 + index}` },
+    }),
+  );
+}
 
 async function openOwnClaim(withdrawalOptions) {
   const reviewer = await createReviewer(testServer);
@@ -44,13 +57,7 @@ async function downloadRecords(page, buttonName) {
 
 describe("the withdrawals page", () => {
   it("claims, exports and marks paid 50 withdrawals in at most 10 clicks", async () => {
-    const merchant = await createMerchant(testServer);
-    await sendInParallel(50, (index) =>
-      createWithdrawal(testServer, {
-        merchant,
-        courierValues: { phone: `+224${622_000_000 + index}` },
-      }),
-    );
+    await createWithdrawals(50);
     const page = await openPage("/withdrawals", await createReviewer(testServer));
 
     const clickCount = await countClicks(page, async () => {
@@ -89,13 +96,21 @@ describe("the withdrawals page", () => {
     ]);
   });
 
-  it("shows the risk flag in the confirmation, and pays by keyboard", async () => {
+  it("shows the risk flag in the confirmation", async () => {
+    const page = await openOwnClaim({ number: "+224611000001" });
+
+    await getRowCheckbox(page).click();
+    await clickButton(page, "Mark paid (1)");
+
+    await page.getByRole("dialog").getByText("New number").waitFor();
+  });
+
+  it("pays by keyboard", async () => {
     const page = await openOwnClaim({ number: "+224611000001" });
 
     await getRowCheckbox(page).press("Space");
     await assertAccessible(page);
     await page.getByRole("button", { name: "Mark paid (1)" }).press("Enter");
-    await page.getByRole("dialog").getByText("New number").waitFor();
     await waitForFocus(page.getByLabel("Operator’s reference"));
     await assertAccessible(page);
     await typeAndPress(page, "CI2701.A1", "Enter");
@@ -111,11 +126,40 @@ describe("the withdrawals page", () => {
 
     await getRowCheckbox(page).click();
     await clickButton(page, "Mark failed (1)");
-    await clickButton(page, "Account not found.");
+    await clickButton(page, "Compte introuvable."); // In the courier's language.
     await clickButton(page, "Confirm failure");
 
     await page.getByText("Everything is settled").waitFor();
     assertFields(await getWallet(courier), { balanceGnf: 16_000 });
+  });
+
+  it("keeps the confirmation open until its request fails", async () => {
+    const page = await openOwnClaim();
+    const pausedRoutes = [];
+    await page.route("**/withdrawals/settle", (route) => pausedRoutes.push(route));
+    await getRowCheckbox(page).click();
+    await clickButton(page, "Mark paid (1)");
+    await clickButton(page, "Confirm payment");
+    await page.getByRole("button", { name: "Cancel", disabled: true }).waitFor();
+    const pausedRoute = await waitUntil(() => pausedRoutes[0]);
+
+    await page.keyboard.press("Escape");
+    await pausedRoute.abort();
+
+    await page.getByRole("dialog").getByText("The server did not answer.").waitFor();
+  });
+
+  it("does not call everything settled when only a later page is empty", async () => {
+    const reviewer = await createReviewer(testServer);
+    await createWithdrawal(testServer);
+    await testServer.advanceClock(MINUTE_MS);
+    const newest = await createWithdrawal(testServer);
+    const { nextCursor } = await expectSuccess(reviewer.api.get("/admin/withdrawals?limit=1"));
+    await settleWithdrawal(testServer, newest.id);
+
+    const page = await openPage(`/withdrawals?cursor=${nextCursor}`, reviewer);
+
+    await page.getByText("Nothing left on this page").waitFor();
   });
 
   it("copies the number and the amount as plain digits", async () => {
@@ -138,11 +182,17 @@ describe("the withdrawals page", () => {
     assert.equal((await downloadRecords(page, "Download")).length, 1);
   });
 
-  it("selects the rows of an export again after a reload", async () => {
-    await createWithdrawal(testServer, { courierValues: { fullName: "Fodé Kaba" } });
-    const page = await openOwnClaim();
-    await downloadRecords(page, "Export CSV (1)");
-    await page.reload();
+  it("selects the rows of an export that follow a full page of older claims", async () => {
+    const reviewer = await createReviewer(testServer);
+    const withdrawalIds = (await createWithdrawals(50)).map(({ id }) => id);
+    await expectSuccess(reviewer.api.post("/admin/withdrawals/claim", { withdrawalIds }));
+    await testServer.advanceClock(MINUTE_MS);
+    const newest = await createWithdrawal(testServer);
+    await claimWithdrawal(testServer, newest.id, { reviewer });
+    await expectSuccess(
+      reviewer.api.post("/admin/withdrawal-exports", { withdrawalIds: [newest.id] }),
+    );
+    const page = await openPage("/withdrawals", reviewer);
 
     await clickButton(page, "Select its rows");
 
@@ -158,6 +208,24 @@ describe("the withdrawals page", () => {
     await clickButton(page.getByRole("dialog"), "Reassign");
 
     await page.getByRole("row", { name: /Claimed by you.*May already be paid/ }).waitFor();
+  });
+
+  it("does not tick again a row that a colleague claimed and then handed over", async () => {
+    const reviewer = await createReviewer(testServer);
+    const colleague = await createAdministrator(testServer);
+    const { id } = await createWithdrawal(testServer);
+    const page = await openPage("/withdrawals", reviewer);
+    await getRowCheckbox(page).click();
+    await claimWithdrawal(testServer, id, { reviewer: colleague });
+    await triggerRefresh(page);
+    await page.getByText("Claimed by Alpha").waitFor();
+
+    const reassignment = { claimantId: reviewer.id, expectedClaimantId: colleague.id };
+    await expectSuccess(colleague.api.post(`/admin/withdrawals/${id}/reassign`, reassignment));
+    await triggerRefresh(page);
+
+    await page.getByText("Claimed by you").waitFor();
+    assert.equal(await getRowCheckbox(page).isChecked(), false);
   });
 
   it("keeps the operator filter across a reload", async () => {

@@ -40,5 +40,6 @@ CREATE INDEX withdrawals_open ON withdrawals (created_at, id)
   WHERE state IN ('requested', 'processing');
 CREATE INDEX withdrawals_settled ON withdrawals (state, settled_at, id) INCLUDE (amount_gnf);
 CREATE INDEX withdrawals_settled_by_operator ON withdrawals (state, operator, settled_at, id);
+CREATE INDEX withdrawals_export ON withdrawals (export_id) WHERE export_id IS NOT NULL;
 CREATE INDEX withdrawals_paid_account ON withdrawals (courier_id, operator, number)
   WHERE state = 'paid';

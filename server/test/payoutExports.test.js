@@ -7,7 +7,7 @@ import {
   expectSuccess,
   sendInParallel,
 } from "./support/apiClient.js";
-import { listAuditActions } from "./support/backofficeLists.js";
+import { listAuditActions, listIds } from "./support/backofficeLists.js";
 import {
   claimWithdrawal,
   createWithdrawal,
@@ -68,6 +68,17 @@ describe("an export", () => {
     const responses = await sendInParallel(4, () => postExport([claim]));
 
     assert.deepEqual(countOutcomes(responses), { success: 1, nothing_to_export: 3 });
+  });
+
+  it("is listed by a search for its short ID", async () => {
+    const [exportedClaim] = await sendInParallel(2, () => createClaim());
+    const { id } = await expectSuccess(postExport([exportedClaim]));
+
+    const withdrawalIds = await listIds(reviewer, "/admin/withdrawals", {
+      search: formatShortId(id),
+    });
+
+    assert.deepEqual(withdrawalIds, [exportedClaim.id]);
   });
 
   it("leaves out a reassigned withdrawal", async () => {

@@ -22,6 +22,8 @@ export function ConfirmDialog({
   }
 
   function handleClose() {
+    // Closing would not cancel the request, and would hide its refusal.
+    if (mutation.isPending) return;
     if (mutation.isError) mutation.reset();
     onClose();
   }
@@ -32,7 +34,7 @@ export function ConfirmDialog({
         {children}
         <ErrorNotice error={mutation.error} />
         <Group justify="end" gap="xs" mt={4}>
-          <Button variant="light" onClick={handleClose}>
+          <Button variant="light" disabled={mutation.isPending} onClick={handleClose}>
             {t("common.cancel")}
           </Button>
           <Button

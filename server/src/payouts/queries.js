@@ -20,8 +20,9 @@ const RISK_FLAGS = sql`
 
 /** A payout is a withdrawal with the columns that a reviewer sees. */
 const SELECT_PAYOUTS = sql`
-  SELECT withdrawals.id, courier_id, couriers.full_name AS courier_name, amount_gnf, operator, number,
-    state, is_closing, reference, failure_reason, claimed_by, export_id,
+  SELECT withdrawals.id, courier_id, couriers.full_name AS courier_name,
+    couriers.locale AS courier_locale, amount_gnf, operator, number, state, is_closing, reference,
+    failure_reason, claimed_by, export_id,
     (SELECT full_name FROM reviewers WHERE id = claimed_by) AS claimant_name,
     withdrawals.created_at, claimed_at, exported_at, reassigned_at, settled_at,
     CASE WHEN ${IS_OPEN_WITHDRAWAL} THEN ${RISK_FLAGS} ELSE '{}' END AS flags
@@ -42,9 +43,11 @@ export function findPayout(client, withdrawalId) {
   return client.queryRow(sql`${SELECT_PAYOUTS} WHERE withdrawals.id = ${withdrawalId}`);
 }
 
+/** Matches the short ID of a withdrawal, or that of its export. */
 export function searchPayouts(client, { search, cursor, limit }) {
-  const condition = createShortIdCondition(sql`withdrawals.id`, search);
-  const statement = sql`${SELECT_PAYOUTS} WHERE ${condition}`;
+  const statement = sql`${SELECT_PAYOUTS}
+    WHERE ${createShortIdCondition(sql`withdrawals.id`, search)}
+      OR ${createShortIdCondition(sql`export_id`, search)}`;
   return queryPage(client, statement, { ...OLDEST_FIRST, cursor, limit });
 }
 

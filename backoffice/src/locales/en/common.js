@@ -14,6 +14,10 @@ export default {
   firstPage: "First page",
   previousPage: "Previous",
   nextPage: "Next",
+  emptyPage: {
+    title: "Nothing left on this page",
+    description: "Go back to the first page to see the rest of the list.",
+  },
   fromDate: "From",
   toDate: "To",
   minutes: "{{count}} min",

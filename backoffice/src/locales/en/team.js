@@ -11,10 +11,6 @@ export default {
     status: "Status",
     lastSignIn: "Last sign-in",
   },
-  empty: {
-    title: "Nobody on this page",
-    description: "Go back to the first page.",
-  },
   roles: {
     reviewer: "Reviewer",
     administrator: "Administrator",

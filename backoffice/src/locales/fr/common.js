@@ -14,6 +14,10 @@ export default {
   firstPage: "Première page",
   previousPage: "Précédent",
   nextPage: "Suivant",
+  emptyPage: {
+    title: "Plus rien sur cette page",
+    description: "Revenez à la première page pour voir le reste de la liste.",
+  },
   fromDate: "Du",
   toDate: "Au",
   minutes: "{{count}} min",

@@ -11,10 +11,6 @@ export default {
     status: "État",
     lastSignIn: "Dernière connexion",
   },
-  empty: {
-    title: "Personne sur cette page",
-    description: "Revenez à la première page.",
-  },
   roles: {
     reviewer: "Vérificateur",
     administrator: "Administrateur",
@@ -32,7 +28,7 @@ export default {
     title: "Inviter un collègue",
     fullName: "Nom complet",
     submit: "Envoyer l’invitation",
-    success: "Une invitation part vers {{email}}.",
+    success: "Invitation envoyée à {{email}}.",
   },
   claimWarning_one:
     "Cette personne a {{count}} retrait en charge. Vérifiez s’il a été payé, puis réattribuez-le.",

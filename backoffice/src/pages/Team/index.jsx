@@ -1,6 +1,6 @@
 import { Button, Group, Text, VisuallyHidden } from "@mantine/core";
 import { useDisclosure } from "@mantine/hooks";
-import { mdiAccountGroupOutline, mdiPlus } from "@mdi/js";
+import { mdiPlus } from "@mdi/js";
 import { useTranslation } from "react-i18next";
 import { Icon } from "../../components/Icon.jsx";
 import { InitialsAvatar } from "../../components/InitialsAvatar.jsx";
@@ -90,16 +90,7 @@ export function TeamPage() {
         </Button>
       }
     >
-      <PagedTable
-        list={list}
-        label={t("team.title")}
-        columns={columns}
-        empty={{
-          icon: mdiAccountGroupOutline,
-          title: t("team.empty.title"),
-          description: t("team.empty.description"),
-        }}
-      />
+      <PagedTable list={list} label={t("team.title")} columns={columns} />
       {isInviting && <InviteDialog onClose={inviteDialog.close} />}
     </Page>
   );

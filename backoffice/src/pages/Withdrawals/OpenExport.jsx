@@ -33,7 +33,7 @@ export function OpenExport({ openExport: { id, exportedAt, withdrawalIds, amount
         )}
         action={
           <>
-            <Button variant="light" size="sm" onClick={() => onSelect(withdrawalIds)}>
+            <Button variant="light" size="sm" onClick={onSelect}>
               {t("withdrawals.export.select")}
             </Button>
             <Button variant="light" size="sm" onClick={dialog.open}>

@@ -1,4 +1,4 @@
-import { formatGnf, MAX_REFERENCE_LENGTH } from "@kolikry/domain";
+import { DEFAULT_LOCALE, formatGnf, MAX_REFERENCE_LENGTH } from "@kolikry/domain";
 import { Text, TextInput } from "@mantine/core";
 import { hasLength, useForm } from "@mantine/form";
 import { useTranslation } from "react-i18next";
@@ -31,14 +31,24 @@ function PaymentDialog({ onConfirm, children, ...dialogProps }) {
   );
 }
 
-function FailureDialog({ onConfirm, ...dialogProps }) {
+/** Returns the language of the couriers who will read the reason, or the default if they differ. */
+function getSharedLocale(withdrawals) {
+  const [{ courierLocale }] = withdrawals;
+  const isShared = withdrawals.every((withdrawal) => withdrawal.courierLocale === courierLocale);
+  return isShared ? courierLocale : DEFAULT_LOCALE;
+}
+
+function FailureDialog({ locale, onConfirm, ...dialogProps }) {
   const { t } = useTranslation();
+  const suggestions = FAILURE_SUGGESTIONS.map((name) =>
+    t(`withdrawals.failed.suggestions.${name}`, { lng: locale }),
+  );
   return (
     <ReasonDialog
       {...dialogProps}
       isDanger
       label={t("withdrawals.failed.reason")}
-      suggestions={FAILURE_SUGGESTIONS.map((name) => t(`withdrawals.failed.suggestions.${name}`))}
+      suggestions={suggestions}
       onConfirm={(reason) => onConfirm({ reason })}
     />
   );
@@ -63,6 +73,7 @@ export function SettlementDialog({ state, withdrawals, onRefusals, onClose }) {
     (first, second) => second.flags.length - first.flags.length,
   );
   const StateDialog = state === "paid" ? PaymentDialog : FailureDialog;
+  const failureProps = state === "failed" && { locale: getSharedLocale(withdrawals) };
 
   return (
     <StateDialog
@@ -72,6 +83,7 @@ export function SettlementDialog({ state, withdrawals, onRefusals, onClose }) {
       mutation={settlement}
       onConfirm={settlement.mutate}
       onClose={onClose}
+      {...failureProps}
     >
       <div>
         <Text fz={27} fw={800} lh={1.3}>

@@ -1,4 +1,9 @@
-import { MOMO_OPERATOR_NAMES, MOMO_OPERATORS, WITHDRAWAL_VIEWS } from "@kolikry/domain";
+import {
+  formatShortId,
+  MOMO_OPERATOR_NAMES,
+  MOMO_OPERATORS,
+  WITHDRAWAL_VIEWS,
+} from "@kolikry/domain";
 import { Group, NativeSelect, Stack } from "@mantine/core";
 import { mdiCashCheck, mdiMagnify } from "@mdi/js";
 import { keepPreviousData } from "@tanstack/react-query";
@@ -78,8 +83,9 @@ export function WithdrawalsPage() {
     if (view === "requested") setFilters({ view: "mine" });
   }
 
-  function selectExportedRows(withdrawalIds) {
-    setFilters({ ...DEFAULT_FILTERS, view: "mine" });
+  // The search lists the export alone, whereas other claims could push its rows to a later page.
+  function selectExportedRows({ id, withdrawalIds }) {
+    setFilters({ ...DEFAULT_FILTERS, search: formatShortId(id) });
     selection.setSelectedIds(withdrawalIds);
   }
 
@@ -100,7 +106,11 @@ export function WithdrawalsPage() {
       <Totals summary={summary.data} />
       <WithdrawalFilters filters={filters} setFilters={setFilters} />
       {summary.data?.openExports.map((openExport) => (
-        <OpenExport key={openExport.id} openExport={openExport} onSelect={selectExportedRows} />
+        <OpenExport
+          key={openExport.id}
+          openExport={openExport}
+          onSelect={() => selectExportedRows(openExport)}
+        />
       ))}
       <PagedTable
         list={list}

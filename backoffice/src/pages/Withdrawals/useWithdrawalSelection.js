@@ -18,6 +18,12 @@ export function useWithdrawalSelection(withdrawals) {
   const isEveryRowSelected =
     selectedRows.length > 0 && selectedRows.length === selectableRows.length;
 
+  // Without this, a row that a colleague claimed would come back ticked after a reassignment.
+  const hasUnselectableId = withdrawals.some(
+    (row) => selectedIds.includes(row.id) && !selectableRows.includes(row),
+  );
+  if (hasUnselectableId) selectRows(selectedRows);
+
   function selectRows(rows) {
     setSelectedIds(rows.map(({ id }) => id));
   }
