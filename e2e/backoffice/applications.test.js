@@ -12,6 +12,7 @@ import { reviewApplication } from "@kolikry/server/test/support/operationsFixtur
 import { createReviewer } from "@kolikry/server/test/support/reviewerFixtures.js";
 import { assertAccessible } from "./support/accessibility.js";
 import { clickButton, countClicks } from "./support/clicks.js";
+import { triggerRefresh } from "./support/refresh.js";
 import { setUpBackoffice } from "./support/setUpBackoffice.js";
 
 const DOCUMENT_TITLES = ["ID document", "Registration and licence", "Photo"];
@@ -116,18 +117,56 @@ describe("the applications page", () => {
     await page.getByText("Same plate as Fodé Kaba (Approved)").waitFor();
   });
 
-  it("zooms and rotates a document", async () => {
+  it("keeps a typed reason while another page is open", async () => {
+    await createApplicant();
+    const page = await openApplications();
+    const reasonField = page.getByLabel("Reason sent to the courier");
+    await reasonField.fill("Nom illisible.");
+
+    await page.getByRole("link", { name: "Couriers" }).click();
+    await reasonField.waitFor({ state: "detached" });
+    await page.goBack();
+
+    assert.equal(await reasonField.inputValue(), "Nom illisible.");
+  });
+
+  it("blocks the verdict until a payout account that changed meanwhile is checked", async () => {
+    const applicant = await createApplicant();
+    const page = await openApplications();
+    await acceptDocuments(page);
+
+    await expectSuccess(applicant.api.put("/courier", { momoNumber: "611000001" }));
+    await triggerRefresh(page);
+
+    await page.getByRole("button", { name: "Approve", disabled: true }).waitFor();
+    await clickButton(page, "I have checked it");
+    await page.getByRole("button", { name: "Approve", disabled: false }).waitFor();
+  });
+});
+
+describe("the document viewer", () => {
+  async function openViewer() {
     await createApplicant();
     const page = await openApplications();
     await clickButton(page, "Enlarge: ID document");
-    const image = page.getByRole("dialog").getByRole("img", { name: "ID document" });
+    return { page, image: page.getByRole("dialog").getByRole("img", { name: "ID document" }) };
+  }
+
+  it("zooms in", async () => {
+    const { page, image } = await openViewer();
     const { width: initialWidth } = await image.boundingBox();
 
     await clickButton(page, "Zoom in");
-    await clickButton(page, "Rotate right");
 
     assert.equal(Math.round((await image.boundingBox()).width / initialWidth), 2);
-    assert.equal(await image.evaluate((element) => getComputedStyle(element).rotate), "90deg");
     await assertAccessible(page);
+  });
+
+  it("rotates", async () => {
+    const { page, image } = await openViewer();
+
+    await clickButton(page, "Rotate right");
+
+    assert.equal(await image.evaluate((element) => getComputedStyle(element).rotate), "90deg");
   });
 });

@@ -1,6 +1,8 @@
 import assert from "node:assert/strict";
 import { describe, it } from "node:test";
+import { DOCUMENT_KINDS } from "@kolikry/domain";
 import { assertFields } from "@kolikry/server/test/support/assertFields.js";
+import { listIds } from "@kolikry/server/test/support/backofficeLists.js";
 import {
   createCourier,
   createImage,
@@ -27,6 +29,13 @@ async function confirmDialog(page, buttonName) {
   await dialog.waitFor({ state: "detached" });
 }
 
+async function viewDocuments(page) {
+  await clickButton(page, "Documents");
+  const images = page.getByRole("main").getByRole("img");
+  await images.first().waitFor();
+  await images.evaluateAll((elements) => Promise.all(elements.map((image) => image.decode())));
+}
+
 describe("the couriers page", () => {
   it("finds a name typed without accents, and opens it by keyboard", async () => {
     await createCourier(testServer, { fullName: "Sékou Condé" });
@@ -46,14 +55,20 @@ describe("the couriers page", () => {
 });
 
 describe("a courier's page", () => {
-  it("suspends with a reason, then reinstates", async () => {
-    const courier = await createCourier(testServer);
-    const page = await openProfile(courier);
+  it("suspends with a reason", async () => {
+    const page = await openProfile(await createCourier(testServer));
 
     await clickButton(page, "Suspend");
     await page.getByLabel("Reason shown to the courier").fill("Colis <b>perdu</b>");
     await confirmDialog(page, "Suspend");
+
     await page.getByText("Reason for the suspension: Colis <b>perdu</b>").waitFor();
+  });
+
+  it("reinstates", async () => {
+    const courier = await createCourier(testServer, { status: "suspended" });
+    const page = await openProfile(courier);
+
     await clickButton(page, "Reinstate");
     await confirmDialog(page, "Reinstate");
 
@@ -71,6 +86,21 @@ describe("a courier's page", () => {
     await confirmDialog(page, "Save");
 
     await page.getByText("1 May 2032").waitFor();
+  });
+
+  it("audits the documents each time they are opened", async () => {
+    const administrator = await createAdministrator(testServer);
+    const page = await openProfile(await createCourier(testServer));
+    await viewDocuments(page);
+    await clickButton(page, "Ledger");
+    await page.getByText("No transactions").waitFor();
+
+    await viewDocuments(page);
+
+    const entryIds = await listIds(administrator, "/admin/audit-entries", {
+      action: "document_viewed",
+    });
+    assert.equal(entryIds.length, 2 * DOCUMENT_KINDS.length);
   });
 
   it("replaces a document with a PNG image", async () => {

@@ -9,7 +9,7 @@ import {
   Title,
   UnstyledButton,
 } from "@mantine/core";
-import { useDisclosure } from "@mantine/hooks";
+import { randomId, useDisclosure } from "@mantine/hooks";
 import { mdiMagnifyPlusOutline } from "@mdi/js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -55,8 +55,10 @@ function DocumentPreview({ title, fileUrl, onOpen }) {
 export function DocumentCard({ courier, document, badge, children }) {
   const { t } = useTranslation();
   const [isViewerOpen, viewer] = useDisclosure();
-  const { kind, fileUrl } = document;
-  const title = t(`documents.kinds.${kind}`);
+  // A page reuses an image that it has shown, despite no-store, so each audited view needs a new URL.
+  const [viewId] = useState(() => randomId(""));
+  const fileUrl = `${document.fileUrl}?view=${viewId}`;
+  const title = t(`documents.kinds.${document.kind}`);
   return (
     <Paper p="sm" role="group" aria-label={title}>
       <Stack gap="xs">

@@ -77,7 +77,13 @@ export default {
       text: "Another account uses these details: write to support.",
     },
   },
+  accountChange: {
+    title: "The payout account has changed",
+    description: "The courier changed it after you opened this application. The new one is above.",
+    action: "I have checked it",
+  },
   hints: {
+    account: "Check the new payout account, at the top of the page.",
     documents: "Accept or refuse each document.",
     reason: "Give the courier a reason.",
     approved: "The courier gets the verdict in the app and by SMS.",

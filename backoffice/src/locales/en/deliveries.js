@@ -41,7 +41,7 @@ export default {
     distance: "Trip",
     orderReference: "Order",
     parcel: "Parcel",
-    externalId: "Merchant’s ID",
+    externalId: "Merchant’s reference",
   },
   distance: "{{kilometers, number(maximumFractionDigits: 1)}} km",
   noCourier: "No courier",

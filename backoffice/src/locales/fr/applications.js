@@ -77,7 +77,14 @@ export default {
       text: "Un autre compte utilise ces informations, écrivez à l’assistance.",
     },
   },
+  accountChange: {
+    title: "Le compte de paiement a changé",
+    description:
+      "Le livreur l’a modifié depuis l’ouverture du dossier. Le nouveau figure ci-dessus.",
+    action: "Je l’ai vérifié",
+  },
   hints: {
+    account: "Vérifiez le nouveau compte de paiement, en haut de la page.",
     documents: "Validez ou refusez chaque document.",
     reason: "Indiquez un motif pour le livreur.",
     approved: "Le livreur reçoit la décision dans l’application et par SMS.",

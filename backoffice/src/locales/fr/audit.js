@@ -53,7 +53,7 @@ export default {
     closing_withdrawal_opened: "Retrait de clôture ouvert",
     delivery_cancelled: "Livraison annulée",
     delivery_marked_delivered: "Livraison marquée livrée",
-    delivery_flag_handled: "Alerte traitée",
+    delivery_flag_handled: "Signalement traité",
     signed_in: "Connexion",
     signed_out: "Déconnexion",
     password_set: "Mot de passe défini",

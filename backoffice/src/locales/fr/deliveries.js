@@ -41,7 +41,7 @@ export default {
     distance: "Trajet",
     orderReference: "Commande",
     parcel: "Colis",
-    externalId: "Identifiant du commerce",
+    externalId: "Référence du commerce",
   },
   distance: "{{kilometers, number(maximumFractionDigits: 1)}} km",
   noCourier: "Aucun livreur",
@@ -102,7 +102,7 @@ export default {
     handled: "Traité par {{name}}",
   },
   handle: {
-    action: "Marquer traité",
+    action: "Marquer comme traité",
     success: "Signalement traité.",
   },
   cancel: {
@@ -121,7 +121,7 @@ export default {
   },
   deliver: {
     action: "Marquer livrée",
-    title: "Marquer cette livraison livrée ?",
+    title: "Marquer cette livraison comme livrée ?",
     description:
       "{{name}} recevra {{amount}}. Vérifiez d’abord que le client a son colis. C’est définitif.",
     label: "Créditer le livreur",

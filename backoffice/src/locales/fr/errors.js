@@ -20,7 +20,7 @@ export default {
   invalid_status: "L’état a changé entre-temps. Vérifiez la page mise à jour avant de continuer.",
   phone_taken: "Un autre livreur utilise déjà ce numéro.",
   already_claimed: "Un collègue a déjà pris ce retrait en charge. Ne le payez pas.",
-  not_claimant: "Seule la personne qui a pris ce retrait en charge peut le clôturer.",
+  not_claimant: "Seule la personne qui a pris ce retrait en charge peut le régler.",
   already_settled: "Ce retrait est déjà payé ou en échec.",
   nothing_to_export:
     "Rien à exporter. Prenez d’abord des retraits en charge : chacun ne s’exporte qu’une fois.",

@@ -22,7 +22,7 @@ export default {
     submit: "Envoyer le lien",
     sentTitle: "Consultez votre messagerie",
     sentDescription:
-      "Si {{email}} a un compte, un lien arrive. Pensez à regarder dans les indésirables.",
+      "Si un compte existe pour {{email}}, vous allez recevoir un lien. Pensez à regarder dans les indésirables.",
     backToSignIn: "Retour à la connexion",
   },
   newPassword: {

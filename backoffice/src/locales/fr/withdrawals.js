@@ -90,8 +90,8 @@ export default {
   },
   paid: {
     action: "Marquer payé",
-    title_one: "Marquer ce retrait payé ?",
-    title_other: "Marquer {{count}} retraits payés ?",
+    title_one: "Marquer ce retrait comme payé ?",
+    title_other: "Marquer {{count}} retraits comme payés ?",
     description: "Confirmez seulement si l’opérateur a envoyé l’argent. C’est définitif.",
     reference: "Référence de l’opérateur (facultatif)",
     confirm: "Confirmer le paiement",
@@ -100,8 +100,8 @@ export default {
   },
   failed: {
     action: "Échec",
-    title_one: "Marquer ce retrait échoué ?",
-    title_other: "Marquer {{count}} retraits échoués ?",
+    title_one: "Marquer ce retrait comme échoué ?",
+    title_other: "Marquer {{count}} retraits comme échoués ?",
     description:
       "Le montant sera recrédité : vérifiez que l’argent n’est pas parti. C’est définitif.",
     reason: "Motif affiché au livreur",

@@ -1,7 +1,9 @@
 import { normalizeText } from "@kolikry/domain";
 import { Button, Group, Paper, SimpleGrid, Text } from "@mantine/core";
+import { mdiAlertOutline } from "@mdi/js";
 import { useTranslation } from "react-i18next";
 import { api } from "../../api/client.js";
+import { ActionCard } from "../../components/ActionCard.jsx";
 import { useApiMutation } from "../../hooks/useApiMutation.js";
 import classes from "./Applications.module.css";
 import { DocumentReview } from "./DocumentReview.jsx";
@@ -16,8 +18,9 @@ const REASON_SUGGESTIONS = [
   "duplicate",
 ];
 
-/** Returns "approved" or "rejected", or what is still missing: "documents" or "reason". */
-function getDraftStatus({ isEveryDocumentMarked, refusedDocuments, reason }) {
+/** Returns "approved" or "rejected", or what is still missing: "account", "documents" or "reason". */
+function getDraftStatus({ hasAccountChanged, isEveryDocumentMarked, refusedDocuments, reason }) {
+  if (hasAccountChanged) return "account";
   if (!isEveryDocumentMarked) return "documents";
   if (normalizeText(reason) !== "") return "rejected";
   return refusedDocuments.length > 0 ? "reason" : "approved";
@@ -54,6 +57,19 @@ export function ReviewForm({ courier, onReviewed }) {
 
   return (
     <>
+      {draft.hasAccountChanged && (
+        <ActionCard
+          icon={mdiAlertOutline}
+          tone="danger"
+          title={t("applications.accountChange.title")}
+          description={t("applications.accountChange.description")}
+          action={
+            <Button variant="light" size="sm" onClick={draft.confirmAccount}>
+              {t("applications.accountChange.action")}
+            </Button>
+          }
+        />
+      )}
       <SimpleGrid cols={{ base: 1, xs: 3 }} spacing="sm" style={{ alignItems: "start" }}>
         {courier.documents.map((document) => (
           <DocumentReview key={document.id} courier={courier} document={document} draft={draft} />
