@@ -5,9 +5,10 @@ import { enGB } from "date-fns/locale/en-GB";
 import { fr } from "date-fns/locale/fr";
 
 const NO_BREAK_SPACE = "\u00a0";
+// Before a French month name, the pattern "do" gives "1er" and then plain numbers.
 const LOCALE_SETTINGS = {
-  fr: { dateLocale: fr, decimalSeparator: "," },
-  en: { dateLocale: enGB, decimalSeparator: "." },
+  fr: { dateLocale: fr, dayPattern: "do", decimalSeparator: "," },
+  en: { dateLocale: enGB, dayPattern: "d", decimalSeparator: "." },
 };
 // Indexed by the number of days before today.
 const RECENT_DAY_KEYS = ["common.today", "common.yesterday"];
@@ -35,12 +36,12 @@ export function formatDuration(seconds) {
  * YYYY-MM-DD date, and is shown in Conakry time (UTC) whatever the phone's time zone.
  */
 export function createFormatters(language, t) {
-  const { dateLocale, decimalSeparator } = LOCALE_SETTINGS[language];
+  const { dateLocale, dayPattern, decimalSeparator } = LOCALE_SETTINGS[language];
 
   const formatPattern = (timestamp, pattern) =>
     format(new Date(timestamp), pattern, { locale: dateLocale, in: utc });
   const formatTime = (timestamp) => formatPattern(timestamp, "HH:mm");
-  const formatDate = (timestamp) => formatPattern(timestamp, "d MMMM yyyy");
+  const formatDate = (timestamp) => formatPattern(timestamp, `${dayPattern} MMMM yyyy`);
   const formatWeekday = (timestamp) => formatPattern(timestamp, "EEE").replace(".", "");
 
   function isCurrentYear(timestamp) {
@@ -48,7 +49,8 @@ export function createFormatters(language, t) {
   }
 
   function formatShortDate(timestamp) {
-    return formatPattern(timestamp, isCurrentYear(timestamp) ? "d MMM" : "d MMM yyyy");
+    const monthPattern = isCurrentYear(timestamp) ? "MMM" : "MMM yyyy";
+    return formatPattern(timestamp, `${dayPattern} ${monthPattern}`);
   }
 
   function formatRecentDay(timestamp) {
@@ -58,7 +60,8 @@ export function createFormatters(language, t) {
   }
 
   function formatDay(timestamp) {
-    const pattern = isCurrentYear(timestamp) ? "EEEE d MMMM" : "EEEE d MMM yyyy";
+    const monthPattern = isCurrentYear(timestamp) ? "MMMM" : "MMM yyyy";
+    const pattern = `EEEE ${dayPattern} ${monthPattern}`;
     return formatRecentDay(timestamp) ?? capitalizeText(formatPattern(timestamp, pattern));
   }
 

@@ -102,7 +102,7 @@ export default {
       "Les Tecno, Infinix et Itel arrêtent les applications pour économiser la batterie. Le nom des menus varie selon le modèle.",
     battery: {
       title: "Levez la restriction de batterie",
-      detail: "Réglages › Applications › Kolikry › Batterie, puis « Sans restriction ».",
+      detail: "Paramètres › Applications › Kolikry › Batterie, puis « Sans restriction ».",
     },
     autoStart: {
       title: "Autorisez le démarrage auto",
