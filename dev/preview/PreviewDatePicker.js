@@ -1,7 +1,7 @@
 import { isValidDate } from "@kolikry/domain";
 import { COLORS, RADII, SPACING, TYPOGRAPHY } from "@kolikry/mobile/constants/theme.js";
 
-export default function PreviewDatePicker({ value, minimumDate, maximumDate, onChange }) {
+export default function PreviewDatePicker({ value, maximumDate, onChange }) {
   function handleChange({ target }) {
     // The input also fires while the year is incomplete or out of range.
     if (isValidDate(target.value) && target.validity.valid) onChange(target.value);
@@ -11,7 +11,6 @@ export default function PreviewDatePicker({ value, minimumDate, maximumDate, onC
     <input
       type="date"
       defaultValue={value}
-      min={minimumDate}
       max={maximumDate}
       onChange={handleChange}
       style={inputStyle}

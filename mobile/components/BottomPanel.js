@@ -3,14 +3,11 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { COLORS, RADII, SHADOWS, SPACING } from "../constants/theme.js";
 
 /** The white panel with a rounded top that sits on the bottom edge of a screen. */
-export function BottomPanel({ style, ...viewProps }) {
+export function BottomPanel(viewProps) {
   const insets = useSafeAreaInsets();
 
   return (
-    <View
-      style={[styles.panel, { paddingBottom: insets.bottom + SPACING.lg }, style]}
-      {...viewProps}
-    />
+    <View style={[styles.panel, { paddingBottom: insets.bottom + SPACING.lg }]} {...viewProps} />
   );
 }
 

@@ -5,7 +5,7 @@ import { Icon } from "./Icon.js";
 import { Touchable } from "./Touchable.js";
 
 /** A selectable pill for a dark header. */
-export function Chip({ label, icon, isSelected = false, onPress, accessibilityLabel, style }) {
+export function Chip({ label, icon, isSelected = false, onPress, accessibilityLabel }) {
   const color = isSelected ? COLORS.text : COLORS.textOnDark;
 
   return (
@@ -13,7 +13,7 @@ export function Chip({ label, icon, isSelected = false, onPress, accessibilityLa
       accessibilityLabel={accessibilityLabel ?? label}
       aria-selected={isSelected}
       onPress={onPress}
-      style={[styles.chip, isSelected && styles.selected, style]}
+      style={[styles.chip, isSelected && styles.selected]}
     >
       {icon && <Icon name={icon} size={20} color={color} />}
       {label && (

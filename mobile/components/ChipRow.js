@@ -2,13 +2,13 @@ import { ScrollView, StyleSheet } from "react-native";
 import { SPACING } from "../constants/theme.js";
 
 /** A row of chips inside a Header. It scrolls from edge to edge when the chips overflow. */
-export function ChipRow({ children, style }) {
+export function ChipRow({ children }) {
   return (
     <ScrollView
       horizontal
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
-      style={[styles.row, style]}
+      style={styles.row}
       contentContainerStyle={styles.content}
     >
       {children}

@@ -11,16 +11,8 @@ import { FieldPill } from "./FieldPill.js";
 import { PickerField } from "./PickerField.js";
 import { Touchable } from "./Touchable.js";
 
-/** `value`, `minimumDate`, `maximumDate` and the argument of `onChange` are YYYY-MM-DD dates. */
-export function DateField({
-  label,
-  value,
-  onChange,
-  error,
-  minimumDate,
-  maximumDate,
-  ...fieldProps
-}) {
+/** `value`, `maximumDate` and the argument of `onChange` are YYYY-MM-DD dates. */
+export function DateField({ label, value, onChange, error, maximumDate, ...fieldProps }) {
   const { t, i18n } = useTranslation();
   const { formatDate } = useFormatters();
   const { DatePicker } = useDeviceComponents();
@@ -61,7 +53,6 @@ export function DateField({
       {isPicking && (
         <DatePicker
           value={pickerDate}
-          minimumDate={minimumDate}
           maximumDate={maximumDate}
           language={i18n.language}
           onChange={isDialog ? confirmDate : onChange}

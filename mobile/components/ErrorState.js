@@ -3,7 +3,7 @@ import { describeError } from "../utils/describeError.js";
 import { EmptyState } from "./EmptyState.js";
 
 /** Replaces content that failed to load with the cause and a retry button. */
-export function ErrorState({ error, onRetry, style }) {
+export function ErrorState({ error, onRetry }) {
   const { t } = useTranslation();
   const isNetworkError = error.code === "network_error";
 
@@ -15,7 +15,6 @@ export function ErrorState({ error, onRetry, style }) {
       message={describeError(error, t)}
       actionLabel={t("common.retry")}
       onAction={onRetry}
-      style={style}
     />
   );
 }

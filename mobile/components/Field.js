@@ -3,9 +3,9 @@ import { AppText } from "./AppText.js";
 import { FieldMessage } from "./FieldMessage.js";
 
 /** A control with its `label` above it and its `error`, or else its warning `hint`, below it. */
-export function Field({ label, error, hint, children, style, ref }) {
+export function Field({ label, error, hint, children, ref }) {
   return (
-    <View ref={ref} collapsable={false} style={[styles.field, style]}>
+    <View ref={ref} collapsable={false} style={styles.field}>
       <AppText variant="secondaryBold" style={styles.label}>
         {label}
       </AppText>

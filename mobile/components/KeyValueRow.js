@@ -4,9 +4,9 @@ import { COLORS, SPACING } from "../constants/theme.js";
 import { AppText } from "./AppText.js";
 
 /** A label and its value. A `value` that does not fit beside the label wraps below it. */
-export function KeyValueRow({ label, value, isSelectable = false, style }) {
+export function KeyValueRow({ label, value, isSelectable = false }) {
   return (
-    <View accessible style={[styles.row, style]}>
+    <View accessible style={styles.row}>
       <AppText color={COLORS.textMuted} style={styles.label}>
         {label}
       </AppText>

@@ -5,12 +5,12 @@ import { useTabBarClearance } from "../hooks/useTabBarClearance.js";
 import { ScrollBody } from "./ScrollBody.js";
 
 /** A signed-in screen: a fixed `header`, scrolling `children` and the main action in `footer`. */
-export function Screen({ header, footer, children, onRefresh, style }) {
+export function Screen({ header, footer, children, onRefresh }) {
   const bottomPadding = { paddingBottom: useTabBarClearance() + SPACING.md };
   const { isRefreshing, handleRefresh } = usePullToRefresh(onRefresh);
 
   return (
-    <View style={[styles.screen, style]}>
+    <View style={styles.screen}>
       {header}
       <ScrollBody
         contentStyle={[styles.body, !footer && bottomPadding]}

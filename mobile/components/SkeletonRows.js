@@ -4,11 +4,11 @@ import { RADII, SPACING } from "../constants/theme.js";
 import { RowGroup } from "./RowGroup.js";
 import { Skeleton } from "./Skeleton.js";
 
-export function SkeletonRows({ rowCount = 4, style }) {
+export function SkeletonRows({ rowCount = 4 }) {
   const { t } = useTranslation();
 
   return (
-    <RowGroup accessible accessibilityLabel={t("common.loading")} aria-busy style={style}>
+    <RowGroup accessible accessibilityLabel={t("common.loading")} aria-busy>
       {Array.from({ length: rowCount }, (_, index) => (
         <View key={index} style={styles.row}>
           <Skeleton width={40} height={40} radius={RADII.tile} />

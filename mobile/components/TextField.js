@@ -6,7 +6,7 @@ import { AppText } from "./AppText.js";
 import { Field } from "./Field.js";
 import { FieldPill } from "./FieldPill.js";
 
-export function TextField({ label, icon, prefix, error, hint, onBlur, style, ref, ...inputProps }) {
+export function TextField({ label, icon, prefix, error, hint, onBlur, ref, ...inputProps }) {
   const { fieldRef, isFocused, setIsFocused } = useFieldFocus();
   const inputRef = useRef(null);
   useImperativeHandle(ref, () => inputRef.current, []);
@@ -17,7 +17,7 @@ export function TextField({ label, icon, prefix, error, hint, onBlur, style, ref
   }
 
   return (
-    <Field ref={fieldRef} label={label} error={error} hint={hint} style={style}>
+    <Field ref={fieldRef} label={label} error={error} hint={hint}>
       <Pressable accessible={false} tabIndex={-1} onPress={() => inputRef.current.focus()}>
         <FieldPill icon={icon} isFocused={isFocused} hasError={Boolean(error)}>
           {prefix && <AppText variant="inputBold">{prefix}</AppText>}

@@ -35,9 +35,9 @@ function TimelineStep({ title, detail, state, isLast }) {
 }
 
 /** `steps` are `{title, detail, state}`; `state` is "done", "current", "upcoming" or "failed". */
-export function Timeline({ steps, style }) {
+export function Timeline({ steps }) {
   return (
-    <View style={style}>
+    <View>
       {steps.map((step, index) => (
         <TimelineStep key={step.title} {...step} isLast={index === steps.length - 1} />
       ))}

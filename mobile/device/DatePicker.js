@@ -6,7 +6,7 @@ import { toCalendarDate, toLocalNoon } from "./localDate.js";
  * The system's date picker: a dialog that opens on mount on Android, an inline wheel on iOS.
  * Every date is a YYYY-MM-DD string.
  */
-export default function DatePicker({ value, minimumDate, maximumDate, language, ...callbacks }) {
+export default function DatePicker({ value, maximumDate, language, ...callbacks }) {
   const callbacksRef = useRef(callbacks);
   useEffect(() => {
     callbacksRef.current = callbacks;
@@ -24,7 +24,6 @@ export default function DatePicker({ value, minimumDate, maximumDate, language, 
       themeVariant="light"
       locale={language}
       value={toLocalNoon(value)}
-      minimumDate={minimumDate ? toLocalNoon(minimumDate) : undefined}
       maximumDate={maximumDate ? toLocalNoon(maximumDate) : undefined}
       {...handlers}
     />

@@ -1,18 +1,3 @@
-/** Failures that the phone detects itself. The server's codes are in the domain package. */
-export const CLIENT_ERROR_CODES = [
-  "network_error",
-  "timeout",
-  "location_denied",
-  "location_approximate",
-  "location_disabled",
-  "location_unavailable",
-  "camera_denied",
-  "photo_unreadable",
-  "storage_failed",
-  "withdrawal_unconfirmed",
-  "unknown_error",
-];
-
 const TRANSIENT_ERROR_CODES = [
   "network_error",
   "timeout",

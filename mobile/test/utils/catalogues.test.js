@@ -4,7 +4,6 @@ import { COURIER_ERROR_STATUSES, GENERAL_ERROR_STATUSES, LOCALES } from "@kolikr
 import * as en from "../../locales/en/index.js";
 import * as fr from "../../locales/fr/index.js";
 import { createI18n } from "../../locales/index.js";
-import { CLIENT_ERROR_CODES } from "../../services/errors.js";
 import { describeError } from "../../utils/describeError.js";
 
 const SOURCE_DIRECTORIES = [
@@ -15,6 +14,20 @@ const SOURCE_DIRECTORIES = [
   "screens",
   "services",
   "utils",
+];
+/** Failures that the phone detects itself. The server's codes are in the domain package. */
+const CLIENT_ERROR_CODES = [
+  "network_error",
+  "timeout",
+  "location_denied",
+  "location_approximate",
+  "location_disabled",
+  "location_unavailable",
+  "camera_denied",
+  "photo_unreadable",
+  "storage_failed",
+  "withdrawal_unconfirmed",
+  "unknown_error",
 ];
 const ERROR_CODES = [
   ...Object.keys(GENERAL_ERROR_STATUSES),
