@@ -36,7 +36,7 @@ export function setUpTestSystem() {
     server = await startServerProcess();
   });
   afterEach(async () => {
-    await services?.stop();
+    await services?.stopServices();
     // Sets the test's couriers offline and cancels its open deliveries.
     await server.advanceClock(UNASSIGNED_TIMEOUT_MS);
   });
