@@ -3,6 +3,8 @@ import { startBackgroundWork } from "./backgroundWork.js";
 
 // Bounds how long a stalled upload delays a shutdown.
 const DRAIN_TIMEOUT_MS = 20 * SECOND_MS;
+// Every phone reconnects within seconds of a restart.
+const LISTEN_BACKLOG = 4096;
 
 async function drainRequests(server) {
   // `close` ends idle connections only. A busy one would outlive its response by this timeout.
@@ -18,7 +20,7 @@ async function drainRequests(server) {
  */
 export async function startServer(server) {
   const { config, database } = server.dependencies;
-  await server.listen({ host: config.host, port: config.port });
+  await server.listen({ host: config.host, port: config.port, backlog: LISTEN_BACKLOG });
   const stopBackgroundWork = await startBackgroundWork(server.dependencies);
   return async function stopServer() {
     await stopBackgroundWork();

@@ -41,7 +41,6 @@ export function replaceSession(client, { courierId, tokenHash, now }) {
 export function findSession(client, tokenHash) {
   return client.queryRow(
     sql`SELECT courier_id, last_used_at FROM courier_sessions WHERE token_hash = ${tokenHash}`,
-    { name: "find_session" },
   );
 }
 

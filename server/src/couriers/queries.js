@@ -5,7 +5,7 @@ import { updateRow } from "../platform/rows.js";
 
 /** Returns the courier with their presence and `activeDeliveryId`, or null if unknown or deleted. */
 export function findCourier(client, courierId) {
-  const statement = sql`
+  return client.queryRow(sql`
     SELECT id, phone, locale, status, full_name, vehicle_type, plate, licence_number, licence_expiry,
       momo_operator, momo_number, rejection_reason, suspension_reason, offline_reason,
       submitted_at, reviewed_at, created_at,
@@ -14,8 +14,7 @@ export function findCourier(client, courierId) {
       (SELECT id FROM deliveries WHERE courier_id = couriers.id AND ${IS_ACTIVE_DELIVERY})
         AS active_delivery_id
     FROM couriers LEFT JOIN positions ON positions.courier_id = couriers.id
-    WHERE id = ${courierId} AND status <> 'deleted'`;
-  return client.queryRow(statement, { name: "find_courier" });
+    WHERE id = ${courierId} AND status <> 'deleted'`);
 }
 
 /**

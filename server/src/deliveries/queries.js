@@ -1,5 +1,5 @@
-import { addDays, getStartOfDay } from "@kolikry/domain";
-import sql, { empty } from "sql-template-tag";
+import sql from "sql-template-tag";
+import { createDateRangeCondition } from "../platform/dateRanges.js";
 import { queryPage } from "../platform/pagination.js";
 import { insertRow, updateRow } from "../platform/rows.js";
 
@@ -44,8 +44,7 @@ export function listEndedDeliveries(client, courierId, { from, to, cursor, limit
   const statement = sql`
     SELECT * FROM deliveries
     WHERE courier_id = ${courierId} AND ended_at IS NOT NULL
-      ${from ? sql`AND ended_at >= ${getStartOfDay(from)}` : empty}
-      ${to ? sql`AND ended_at < ${getStartOfDay(addDays(to, 1))}` : empty}`;
+      AND ${createDateRangeCondition(sql`ended_at`, { from, to })}`;
   return queryPage(client, statement, { sortKey: "endedAt", cursor, limit });
 }
 

@@ -1,4 +1,6 @@
+import { hash } from "node:crypto";
 import { SECOND_MS } from "@kolikry/domain";
+import memoize from "memoize";
 import pg from "pg";
 import { ApiError } from "./errors.js";
 
@@ -7,8 +9,9 @@ const LOCK_TIMEOUT_MS = 5 * SECOND_MS;
 const IDLE_TRANSACTION_TIMEOUT_MS = 15 * SECOND_MS;
 const TCP_KEEPALIVE_DELAY_MS = 10 * SECOND_MS;
 
-// Connection failure, exhausted resources, shutdown, lock timeout and idle-transaction timeout.
-const TRANSIENT_SQLSTATE = /^(08|53|57|55P03|25P03)/;
+// Connection failure, exhausted resources, shutdown, lock timeout, idle-transaction timeout, and a
+// prepared statement whose columns a migration has changed. Each one discards its connection.
+const TRANSIENT_SQLSTATE = /^(08|53|57|55P03|25P03|0A000)/;
 const UNIQUE_VIOLATION_SQLSTATE = "23505";
 
 const types = new pg.TypeOverrides();
@@ -25,26 +28,30 @@ function rethrowDatabaseError(error) {
   throw new ApiError("service_unavailable", "The database is unavailable", { cause: error });
 }
 
-function toCamelCase(columnName) {
-  return columnName.replace(/_(.)/g, (match, letter) => letter.toUpperCase());
-}
+const toCamelCase = memoize((columnName) =>
+  columnName.replace(/_(.)/g, (match, letter) => letter.toUpperCase()),
+);
 
-/** Wraps a pool or a connection. A `statement` is an sql`` template; a `name` prepares it. */
+// Every statement is prepared, because planning one takes several times as long as running it.
+const getStatementName = memoize((text) => hash("sha1", text));
+
+/** Wraps a pool or a connection. A `statement` is an sql`` template. */
 function createClient(queryable) {
-  function runStatement({ text, values }, name) {
-    return queryable.query({ name, text, values, rowMode: "array" }).catch(rethrowDatabaseError);
+  function runStatement({ text, values }) {
+    const query = { name: getStatementName(text), text, values, rowMode: "array" };
+    return queryable.query(query).catch(rethrowDatabaseError);
   }
 
   /** Returns the rows as objects with camelCase keys. */
-  async function queryRows(statement, { name } = {}) {
-    const { fields, rows } = await runStatement(statement, name);
+  async function queryRows(statement) {
+    const { fields, rows } = await runStatement(statement);
     const keys = fields.map((field) => toCamelCase(field.name));
     return rows.map((row) => Object.fromEntries(keys.map((key, index) => [key, row[index]])));
   }
 
   /** Returns the first row, or null. */
-  async function queryRow(statement, options) {
-    const [row = null] = await queryRows(statement, options);
+  async function queryRow(statement) {
+    const [row = null] = await queryRows(statement);
     return row;
   }
 
@@ -72,7 +79,8 @@ export function createDatabase({ databaseUrl, databasePoolSize }) {
     options: "-c timezone=UTC -c jit=off",
     types,
   };
-  const pool = new pg.Pool({ ...connectionOptions, max: databasePoolSize });
+  // Idle connections stay open, and so keep their prepared statements.
+  const pool = new pg.Pool({ ...connectionOptions, max: databasePoolSize, idleTimeoutMillis: 0 });
   pool.on("error", ignoreConnectionError);
   pool.on("connect", (connection) => connection.on("error", ignoreConnectionError));
 
@@ -84,6 +92,7 @@ export function createDatabase({ databaseUrl, databasePoolSize }) {
     const connection = await pool.connect().catch(rethrowDatabaseError);
     const commitListeners = [];
     const onCommit = (listener) => commitListeners.push(listener);
+    let shouldDiscardConnection = false;
     try {
       await connection.query(beginStatement).catch(rethrowDatabaseError);
       const result = await callback({ ...createClient(connection), onCommit });
@@ -91,10 +100,11 @@ export function createDatabase({ databaseUrl, databasePoolSize }) {
       commitListeners.forEach((listener) => listener());
       return result;
     } catch (error) {
+      shouldDiscardConnection = error.code === "service_unavailable";
       await connection.query("ROLLBACK").catch(ignoreConnectionError);
       throw error;
     } finally {
-      connection.release();
+      connection.release(shouldDiscardConnection);
     }
   }
 

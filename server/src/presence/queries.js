@@ -7,7 +7,7 @@ import { subtractDuration } from "../platform/clock.js";
  * Returns `{isOnline, offerId}`, or null for an invalid session or a courier with no position row.
  */
 export function updatePositionByToken(client, { tokenHash, lat, lon, now }) {
-  const statement = sql`
+  return client.queryRow(sql`
     UPDATE positions SET lat = ${lat}, lon = ${lon}, seen_at = ${now}
     WHERE courier_id = (
       SELECT courier_id FROM courier_sessions
@@ -16,8 +16,7 @@ export function updatePositionByToken(client, { tokenHash, lat, lon, now }) {
     RETURNING is_online, (
       SELECT id FROM offers
       WHERE courier_id = positions.courier_id AND result = 'pending' AND expires_at > seen_at
-    ) AS offer_id`;
-  return client.queryRow(statement, { name: "update_position" });
+    ) AS offer_id`);
 }
 
 export function upsertOnlinePosition(client, { courierId, lat, lon, now }) {

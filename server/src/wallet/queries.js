@@ -1,7 +1,8 @@
-import { addDays, getStartOfDay } from "@kolikry/domain";
 import sql from "sql-template-tag";
+import { createDateRangeCondition } from "../platform/dateRanges.js";
 import { queryPage } from "../platform/pagination.js";
 import { insertRow } from "../platform/rows.js";
+import { selectOpenWithdrawal } from "../withdrawals/queries.js";
 
 export function insertWalletIfMissing(client, courierId) {
   return client.executeStatement(sql`
@@ -36,15 +37,32 @@ export function listTransactions(client, courierId, { cursor, limit }) {
   return queryPage(client, statement, { sortKey: "createdAt", cursor, limit });
 }
 
-/** Returns `{date, earnedGnf, completedCount}` for each date from `from` to `to` with an earning. */
-export function listDailyTotals(client, courierId, { from, to }) {
-  return client.queryRows(sql`
+function selectDailyTotals(courierId, dateRange) {
+  return sql`
     SELECT (created_at AT TIME ZONE 'UTC')::date AS date,
-      sum(amount_gnf) AS earned_gnf, count(*) AS completed_count
+      sum(amount_gnf) AS "earnedGnf", count(*) AS "completedCount"
     FROM transactions
     WHERE courier_id = ${courierId} AND type = 'earning'
-      AND created_at >= ${getStartOfDay(from)} AND created_at < ${getStartOfDay(addDays(to, 1))}
-    GROUP BY date ORDER BY date DESC`);
+      AND ${createDateRangeCondition(sql`created_at`, dateRange)}
+    GROUP BY date ORDER BY date DESC`;
+}
+
+/** Returns `{date, earnedGnf, completedCount}` for each date of `dateRange` with an earning. */
+export function listDailyTotals(client, courierId, dateRange) {
+  return client.queryRows(selectDailyTotals(courierId, dateRange));
+}
+
+/** Returns the wallet with its `dailyTotals` and `openWithdrawal`, all from one snapshot. */
+export async function findWalletSummary(client, courierId, dateRange) {
+  const row = await client.queryRow(sql`
+    SELECT balance_gnf, total_earned_gnf, completed_count, withdrawal.*,
+      (SELECT coalesce(json_agg(total), '[]') FROM (${selectDailyTotals(courierId, dateRange)}) AS total)
+        AS daily_totals
+    FROM wallets LEFT JOIN (${selectOpenWithdrawal(courierId)}) AS withdrawal ON true
+    WHERE wallets.courier_id = ${courierId}`);
+  const { balanceGnf, totalEarnedGnf, completedCount, dailyTotals, ...withdrawal } = row;
+  const openWithdrawal = withdrawal.id ? withdrawal : null;
+  return { courierId, balanceGnf, totalEarnedGnf, completedCount, dailyTotals, openWithdrawal };
 }
 
 /** Returns the wallets whose figures differ from the sums of their transactions. */

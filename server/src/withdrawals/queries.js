@@ -20,8 +20,12 @@ export function findWithdrawal(client, courierId, withdrawalId) {
   return client.queryRow(sql`${selectWithdrawals(courierId)} AND id = ${withdrawalId}`);
 }
 
+export function selectOpenWithdrawal(courierId) {
+  return sql`${selectWithdrawals(courierId)} AND ${IS_OPEN_WITHDRAWAL}`;
+}
+
 export function findOpenWithdrawal(client, courierId) {
-  return client.queryRow(sql`${selectWithdrawals(courierId)} AND ${IS_OPEN_WITHDRAWAL}`);
+  return client.queryRow(selectOpenWithdrawal(courierId));
 }
 
 export function findWithdrawalByKey(client, courierId, idempotencyKey) {
