@@ -90,5 +90,5 @@ export function listDueRetries(client, { now, limit }) {
       ORDER BY distance_meters LIMIT 1
     ) AS nearest
     WHERE state = 'open' AND retry_at <= ${now} AND distance_meters <= ${SEARCH_RADIUS_METERS}
-    ORDER BY retry_at LIMIT ${limit}`);
+    ORDER BY retry_count, retry_at LIMIT ${limit}`);
 }

@@ -18,6 +18,9 @@ import { createCourierSearch, findNearestPickup, findRoadRoute } from "./roadDis
 // Concurrent dispatches can pick the same courier. Past this many lost races, the retry loop takes over.
 const MAX_DISPATCH_ATTEMPTS = 10;
 const RETRY_BATCH_SIZE = 20;
+// A pickup in range in a straight line but not by road is the costliest search, and fails each time.
+// The budget keeps many of those from delaying new deliveries.
+const RETRY_TIME_BUDGET_MS = 100;
 
 /** Returns `{courierId, route}` of the nearest eligible courier, preferring those not yet asked. */
 async function selectCourier({ database, routingEngine, clock }, delivery, findNearestCourier) {
@@ -84,10 +87,12 @@ export async function dispatchCourier(dependencies, courierId) {
 
 /** Covers what no event triggers: a courier moving into range, a re-offer, a killed process. */
 export async function retryOpenDeliveries({ database, clock, dispatcher }) {
-  const dueRetries = await listDueRetries(database, { now: clock.now(), limit: RETRY_BATCH_SIZE });
+  const startedAt = clock.now();
+  const dueRetries = await listDueRetries(database, { now: startedAt, limit: RETRY_BATCH_SIZE });
   for (const { deliveryId, retryCount, courierId } of dueRetries) {
     await updateDelivery(database, deliveryId, createRetrySchedule(clock.now(), retryCount + 1));
     await dispatcher.scheduleCourier(courierId); // A nearer pickup has priority for this courier.
     await dispatcher.scheduleDelivery(deliveryId);
+    if (clock.now() - startedAt > RETRY_TIME_BUDGET_MS) return;
   }
 }
