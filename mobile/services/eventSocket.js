@@ -7,7 +7,7 @@ export const REPLY_TIMEOUT_MS = 10 * SECOND_MS;
 
 /**
  * Keeps one authenticated WebSocket open between `openSocket` and `closeSocket`. `onFrame` gets
- * every frame, including "ready" after each reconnect. A failed attempt calls `onConnectFailure`.
+ * every frame, including "ready" after each reconnect. `onConnectFailure` runs once per outage.
  */
 export function createEventSocket({ config, device, session, onFrame, onConnectFailure }) {
   const url = `${config.apiUrl.replace(/^http/, "ws")}/events`;
@@ -16,6 +16,7 @@ export function createEventSocket({ config, device, session, onFrame, onConnectF
   let state = "closed"; // Or "connecting", "open", "awaiting_pong", "backing_off".
   let socket = null;
   let failureCount = 0;
+  let hasFailedToConnect = false;
 
   function closeSocket() {
     timer.stopTimer();
@@ -39,7 +40,10 @@ export function createEventSocket({ config, device, session, onFrame, onConnectF
   }
 
   function scheduleReconnect() {
-    if (state === "connecting") onConnectFailure();
+    if (state === "connecting" && !hasFailedToConnect) {
+      hasFailedToConnect = true;
+      onConnectFailure();
+    }
     closeSocket();
     state = "backing_off";
     failureCount += 1;
@@ -55,6 +59,7 @@ export function createEventSocket({ config, device, session, onFrame, onConnectF
   function handleMessage({ data }) {
     state = "open";
     failureCount = 0;
+    hasFailedToConnect = false;
     timer.startTimer(HEARTBEAT_INTERVAL_MS, sendPing);
     onFrame(JSON.parse(data));
   }
