@@ -56,6 +56,7 @@ describe("loadConfig", () => {
   for (const [variable, value] of [
     ["PORT", "65536"],
     ["DATABASE_POOL_SIZE", "ten"],
+    ["DATABASE_POOL_SIZE", "1"],
     ["MAX_CODES_PER_HOUR", "0"],
     ["LOG_LEVEL", "verbose"],
     ["TRUSTED_PROXIES", "true"],

@@ -16,6 +16,12 @@ function parseCount(text) {
   throw new Error(`must be a positive integer of at most 9 digits, got "${text}"`);
 }
 
+function parsePoolSize(text) {
+  if (text === "1")
+    throw new Error("must be at least 2, since the job runner keeps one connection");
+  return parseCount(text);
+}
+
 function parseLogLevel(text) {
   if (LOG_LEVELS.includes(text)) return text;
   throw new Error(`must be one of ${LOG_LEVELS.join(", ")}, got "${text}"`);
@@ -55,7 +61,7 @@ function parseSecret(text) {
 // A setting without `defaultValue` is required.
 const SETTINGS = {
   databaseUrl: { variable: "DATABASE_URL" },
-  databasePoolSize: { variable: "DATABASE_POOL_SIZE", parse: parseCount, defaultValue: 10 },
+  databasePoolSize: { variable: "DATABASE_POOL_SIZE", parse: parsePoolSize, defaultValue: 10 },
   host: { variable: "HOST", defaultValue: "127.0.0.1" },
   port: { variable: "PORT", parse: parsePort, defaultValue: 3000 },
   metricsPort: { variable: "METRICS_PORT", parse: parsePort, defaultValue: null },

@@ -8,8 +8,10 @@ async function deleteAllRows(transaction) {
     SELECT quote_ident(tablename) AS name FROM pg_tables
     WHERE schemaname = 'public' AND tablename <> 'migrations'`);
   // The triggers keep the ledger and the audit log append-only.
-  const alterTriggers = (action) =>
-    tables.map(({ name }) => `ALTER TABLE ${name} ${action} TRIGGER USER`).join(";");
+  function alterTriggers(action) {
+    const statements = tables.map(({ name }) => `ALTER TABLE ${name} ${action} TRIGGER USER;`);
+    return `DO $$ BEGIN ${statements.join(" ")} END $$`;
+  }
   // Foreign keys are checked at the end of a statement, so one statement needs no table order.
   const deletions = tables.map(({ name }, index) => `deletion_${index} AS (DELETE FROM ${name})`);
 
