@@ -1,13 +1,19 @@
 import App from "@kolikry/mobile/App.js";
 import { createServices } from "@kolikry/mobile/services/createServices.js";
 import { registerRootComponent } from "expo";
+import { BackHandler } from "react-native";
 import { createBrowserDevice } from "./browserDevice.js";
 import packageJson from "./package.json";
 import { PhoneFrame } from "./PhoneFrame.js";
 
 const MAX_PHONE_WIDTH = 500;
+// A phone draws no focus ring inside a field.
+const PHONE_STYLE = "<style>input { outline: none }</style>";
 
 function startApp() {
+  // A browser has no hardware back button, and react-native-web logs an error for each listener.
+  BackHandler.addEventListener = () => ({ remove() {} });
+  document.head.insertAdjacentHTML("beforeend", PHONE_STYLE);
   const config = {
     apiUrl: process.env.EXPO_PUBLIC_API_URL ?? window.location.origin,
     supportEmail: "support@kolikry.example",

@@ -23,8 +23,7 @@ export const STATUS_BAR_CSS = `html::after {
 function createPhoneCss(fontScale) {
   return `
     body { text-size-adjust: ${fontScale * 100}%; }
-    [style*="font-family: material"] { text-size-adjust: 100%; }
-    * { outline: none; }`;
+    [style*="font-family: material"] { text-size-adjust: 100%; }`;
 }
 
 /** Opens a page that emulates the phone of `variant` at `time`. It serves `previewFiles` itself. */
