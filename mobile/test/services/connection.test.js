@@ -74,6 +74,18 @@ test("a network that blocks only WebSockets counts as connected", async () => {
   expect(isConnected(services)).toBe(true);
 });
 
+test("repeated socket failures do not repeat the HTTP probe", async () => {
+  const { server } = await startServices({
+    prepare: (fakes) => (fakes.server.sockets.isAccepting = false),
+  });
+  await jest.advanceTimersByTimeAsync(MINUTE_MS);
+  const requestCount = server.getRequests("GET /courier").length;
+
+  await jest.advanceTimersByTimeAsync(MINUTE_MS);
+
+  expect(server.getRequests("GET /courier")).toHaveLength(requestCount);
+});
+
 test("the network state is read again when the app resumes", async () => {
   const { device, services } = await startServices({ isSignedIn: false });
   device.network.setConnected(false);
