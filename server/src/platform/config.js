@@ -16,9 +16,9 @@ function parseCount(text) {
   throw new Error(`must be a positive integer of at most 9 digits, got "${text}"`);
 }
 
+// The job runner keeps one pooled connection to itself.
 function parsePoolSize(text) {
-  if (text === "1")
-    throw new Error("must be at least 2, since the job runner keeps one connection");
+  if (text === "1") throw new Error(`must be at least 2, got "${text}"`);
   return parseCount(text);
 }
 
