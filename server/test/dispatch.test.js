@@ -24,6 +24,7 @@ const WITH_DETOUR = offsetPoint(TAOUYAH, { northMeters: 700, eastMeters: 700 });
 const WITHOUT_DETOUR = offsetPoint(TAOUYAH, { northMeters: -800, eastMeters: 800 }); // 1131 m, 1241 m
 const JUST_IN_RANGE = offsetPoint(TAOUYAH, { eastMeters: 3500 }); // 3500 m, 4838 m
 const OUT_OF_RANGE_BY_ROAD = MADINA; // 4170 m, 6200 m
+const OPEN_SEA_NEAR_SHORE = offsetPoint(TAOUYAH, { eastMeters: -3000 }); // 3000 m, no road
 
 const testServer = setUpTestServer();
 
@@ -40,6 +41,15 @@ describe("the choice of a courier", () => {
 
     assert.equal(await getOfferedDeliveryId(nearCourier), delivery.id);
     assert.equal(await getOffer(farCourier), null);
+  });
+
+  it("offers a waiting delivery to a new courier in range, behind 50 who are not", async () => {
+    await sendInParallel(50, () => createOnlineCourier(testServer, OPEN_SEA_NEAR_SHORE));
+    const delivery = await postDelivery(testServer);
+
+    const courier = await createOnlineCourier(testServer, JUST_IN_RANGE);
+
+    assert.equal(await getOfferedDeliveryId(courier), delivery.id);
   });
 
   it("prefers the nearest by road over several who are nearer in a straight line", async () => {

@@ -69,11 +69,13 @@ export function findAvailablePosition(client, courierId, now) {
 
 /** Returns `{deliveryId, lat, lon}` of the nearest open deliveries that the courier can be offered. */
 export function listCandidatePickups(client, { courierId, position, excludedIds, now }) {
+  const location = sql`project_point(${position.lat}, ${position.lon})`;
   return client.queryRows(sql`
     SELECT id AS delivery_id, pickup_lat AS lat, pickup_lon AS lon FROM deliveries AS waiting
     WHERE state = 'open' AND id <> ALL (${excludedIds})
+      AND ${PICKUP_LOCATION} <@ circle(${location}, ${SEARCH_RADIUS_METERS})
       AND ${buildReofferCondition({ deliveryId: sql`waiting.id`, courierId, now })}
-    ORDER BY ${PICKUP_LOCATION} <-> project_point(${position.lat}, ${position.lon})
+    ORDER BY ${PICKUP_LOCATION} <-> ${location}
     LIMIT ${MAX_DISPATCH_CANDIDATES}`);
 }
 

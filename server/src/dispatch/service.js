@@ -69,19 +69,30 @@ export async function dispatchDelivery(dependencies, deliveryId) {
   }
 }
 
-/** Dispatches the open deliveries in the courier's range, nearest first, until they have an offer. */
+/** Offers a delivery that is still open to a courier who is in range, but not among its candidates. */
+async function offerAsFallback(dependencies, { courierId, position }, pickup) {
+  const { database, routingEngine } = dependencies;
+  if ((await findDelivery(database, pickup.deliveryId)).state !== "open") return;
+  const route = await findRoadRoute(routingEngine, position, pickup);
+  if (route) await createOffer(dependencies, pickup.deliveryId, { courierId, route });
+}
+
+/** Dispatches the waiting deliveries in the courier's range, nearest first, until they have an offer. */
 export async function dispatchCourier(dependencies, courierId) {
   const { database, routingEngine, clock, dispatcher } = dependencies;
-  const excludedIds = [];
-  while (excludedIds.length < MAX_DISPATCH_ATTEMPTS) {
+  for (let attempt = 0; attempt < MAX_DISPATCH_ATTEMPTS; attempt++) {
     const now = clock.now();
     const position = await findAvailablePosition(database, courierId, now);
     if (!position) return;
+    const excludedIds = dispatcher.listScheduledDeliveryIds();
     const pickups = await listCandidatePickups(database, { courierId, position, excludedIds, now });
-    const nearest = await findNearestPickup(routingEngine, position, pickups);
-    if (!nearest) return;
-    await dispatcher.scheduleDelivery(nearest.deliveryId);
-    excludedIds.push(nearest.deliveryId);
+    if (pickups.length === 0) return;
+    const pickup = await dispatcher.runPickupSearch(() =>
+      findNearestPickup(routingEngine, position, pickups),
+    );
+    if (!pickup) return;
+    await dispatcher.scheduleDelivery(pickup.deliveryId);
+    await offerAsFallback(dependencies, { courierId, position }, pickup);
   }
 }
 
