@@ -70,7 +70,7 @@ export async function dispatchDelivery(dependencies, deliveryId) {
 }
 
 /** Offers a delivery that is still open to a courier who is in range, but not among its candidates. */
-async function offerAsFallback(dependencies, { courierId, position }, pickup) {
+async function createFallbackOffer(dependencies, { courierId, position }, pickup) {
   const { database, routingEngine } = dependencies;
   if ((await findDelivery(database, pickup.deliveryId)).state !== "open") return;
   const route = await findRoadRoute(routingEngine, position, pickup);
@@ -92,7 +92,7 @@ export async function dispatchCourier(dependencies, courierId) {
     );
     if (!pickup) return;
     await dispatcher.scheduleDelivery(pickup.deliveryId);
-    await offerAsFallback(dependencies, { courierId, position }, pickup);
+    await createFallbackOffer(dependencies, { courierId, position }, pickup);
   }
 }
 
