@@ -5,7 +5,7 @@ import path from "node:path";
 import { describe, it } from "node:test";
 import { createValhallaEngine } from "../src/adapters/valhalla.js";
 import { createLocalConfig } from "./support/localConfig.js";
-import { KIPE, MADINA, OPEN_SEA, TAOUYAH } from "./support/places.js";
+import { KALOUM, KIPE, MADINA, MATOTO, offsetPoint, OPEN_SEA, TAOUYAH } from "./support/places.js";
 
 const config = createLocalConfig();
 const engine = await createValhallaEngine(config);
@@ -14,10 +14,6 @@ async function createTemporaryDirectory(context) {
   const directory = await mkdtemp(path.join(tmpdir(), "kolikry-tiles-"));
   context.after(() => rm(directory, { recursive: true }));
   return directory;
-}
-
-function roundMatrix(matrix) {
-  return matrix.map((row) => row.map((meters) => meters && Math.round(meters / 10) * 10));
 }
 
 describe("findRoute", () => {
@@ -46,17 +42,44 @@ describe("findRoute", () => {
   });
 });
 
-describe("calculateMatrix", () => {
-  it("returns one row of metres per origin", async () => {
-    const matrix = await engine.calculateMatrix([KIPE, MADINA], [TAOUYAH]);
+describe("calculateLowerBounds", () => {
+  it("returns the length of the shortest path to each point, in metres", async () => {
+    const lowerBounds = await engine.calculateLowerBounds(TAOUYAH, [KIPE, MADINA]);
 
-    assert.deepEqual(roundMatrix(matrix), [[3920], [6200]]);
+    assert.deepEqual(lowerBounds.map(Math.round), [3685, 5134]);
   });
 
-  it("returns null for an off-road origin and still routes the others", async () => {
-    const matrix = await engine.calculateMatrix([KIPE, OPEN_SEA, MADINA], [TAOUYAH]);
+  it("never exceeds the route in either direction", async () => {
+    const points = [-900, -450, -30, 30, 450, 900].flatMap((northMeters) =>
+      [0, 40, 400, 800].map((eastMeters) => offsetPoint(TAOUYAH, { northMeters, eastMeters })),
+    );
 
-    assert.deepEqual(roundMatrix(matrix), [[3920], [null], [6200]]);
+    const lowerBounds = await engine.calculateLowerBounds(TAOUYAH, points);
+
+    for (const [index, point] of points.entries()) {
+      const routes = [
+        await engine.findRoute(point, TAOUYAH),
+        await engine.findRoute(TAOUYAH, point),
+      ];
+      const routeMeters = Math.ceil(Math.min(...routes.map((route) => route.distanceMeters)));
+      assert.ok(lowerBounds[index] <= routeMeters, `${lowerBounds[index]} m > ${routeMeters} m`);
+    }
+  });
+
+  it("returns the same bound for a point when another one is off-road", async () => {
+    const [expectedMeters] = await engine.calculateLowerBounds(TAOUYAH, [KIPE]);
+
+    const [meters] = await engine.calculateLowerBounds(TAOUYAH, [KIPE, OPEN_SEA]);
+
+    assert.equal(meters, expectedMeters);
+  });
+
+  it("returns Infinity for a point far out of pickup range", async () => {
+    assert.deepEqual(await engine.calculateLowerBounds(KALOUM, [MATOTO]), [Infinity]);
+  });
+
+  it("returns 0 m when a point is outside the road network", async () => {
+    assert.deepEqual(await engine.calculateLowerBounds(TAOUYAH, [{ lat: 0, lon: 0 }]), [0]);
   });
 });
 

@@ -1,4 +1,4 @@
-import { MAX_ROAD_SNAP_METERS } from "@kolikry/domain";
+import { MAX_PICKUP_DISTANCE_METERS, MAX_ROAD_SNAP_METERS } from "@kolikry/domain";
 import { Actor } from "@valhallajs/valhallajs";
 import pLimit from "p-limit";
 import { prepareTiles } from "./valhallaTiles.js";
@@ -9,9 +9,17 @@ const COSTING = "motorcycle";
 const MAX_CONCURRENT_CALLS = 2;
 // Too far, unconnected regions, no road near a point, and no path.
 const UNROUTABLE_ERROR_CODES = [154, 170, 171, 442];
+// No route, in either direction, is shorter than the path that these options give.
+const LOWER_BOUND_OPTIONS = { shortest: true, ignore_oneways: true, ignore_restrictions: true };
+// Valhalla skips a whole road segment whose far end is past this limit, hence the margin.
+const MAX_EXPANSION_METERS = 2 * MAX_PICKUP_DISTANCE_METERS;
 
 function toLocation({ lat, lon }) {
-  return { lat, lon, search_cutoff: MAX_ROAD_SNAP_METERS };
+  return { lat, lon };
+}
+
+function toRoadsideLocation(point) {
+  return { ...toLocation(point), search_cutoff: MAX_ROAD_SNAP_METERS };
 }
 
 /** Returns a routing engine on the streets of `config.roadNetworkFile`. Points are `{lat, lon}`. */
@@ -32,7 +40,7 @@ export async function createValhallaEngine(config) {
   /** Returns `{distanceMeters, polyline}`, or null when there is no route. */
   async function findRoute(origin, destination) {
     const response = await callActor("route", {
-      locations: [origin, destination].map(toLocation),
+      locations: [origin, destination].map(toRoadsideLocation),
       format: "osrm",
       shape_format: "polyline5",
       directions_type: "none",
@@ -42,27 +50,26 @@ export async function createValhallaEngine(config) {
     return { distanceMeters: distance, polyline: geometry };
   }
 
-  /** Returns the road distance in metres as `[originIndex][destinationIndex]`; null for no route. */
-  async function calculateMatrix(origins, destinations) {
+  /**
+   * Returns, for each of `points`, a lower bound in metres of its routes to and from `center`, or
+   * Infinity if it is out of pickup range. One graph search serves all of them.
+   */
+  async function calculateLowerBounds(center, points) {
+    // Without `search_cutoff`, because one off-road point would fail the whole request.
     const response = await callActor("matrix", {
-      sources: origins.map(toLocation),
-      targets: destinations.map(toLocation),
+      sources: [toLocation(center)],
+      targets: points.map(toLocation),
+      costing_options: { [COSTING]: LOWER_BOUND_OPTIONS },
+      expansion_max_distance: MAX_EXPANSION_METERS,
       verbose: false,
     });
-    // One off-road point fails the whole request, so the pairs are then routed one by one.
-    if (!response) return calculateMatrixByPair(origins, destinations);
-    return response.sources_to_targets.distances.map((row) =>
-      row.map((kilometers) => (kilometers === null ? null : kilometers * 1000)),
+    if (!response) return points.map(() => 0);
+    // A point that the search did not reach has a null duration, and a distance of 0.
+    const { distances, durations } = response.sources_to_targets;
+    return distances[0].map((kilometers, index) =>
+      durations[0][index] === null ? Infinity : kilometers * 1000,
     );
   }
 
-  function calculateMatrixByPair(origins, destinations) {
-    async function calculateRow(origin) {
-      const routes = await Promise.all(destinations.map((point) => findRoute(origin, point)));
-      return routes.map((route) => route?.distanceMeters ?? null);
-    }
-    return Promise.all(origins.map(calculateRow));
-  }
-
-  return { findRoute, calculateMatrix };
+  return { findRoute, calculateLowerBounds };
 }

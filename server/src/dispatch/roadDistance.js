@@ -1,69 +1,68 @@
 import { calculateDistanceMeters, MAX_PICKUP_DISTANCE_METERS } from "@kolikry/domain";
-
-const ROUTING_BATCH_SIZE = 5;
+import memoize from "memoize";
 
 // Snapping both ends to a road can shorten a route below the straight line.
-function applyLowerBound(roadMeters, straightMeters) {
-  return Math.round(Math.max(roadMeters, straightMeters));
+function clampToStraightLine(roadMeters, origin, destination) {
+  return Math.round(Math.max(roadMeters, calculateDistanceMeters(origin, destination)));
 }
 
 /** Returns `{distanceMeters, polyline}` from `origin` to `destination`, or null. */
 export async function findRoadRoute(routingEngine, origin, destination) {
   const route = await routingEngine.findRoute(origin, destination);
   if (!route) return null;
-  const straightMeters = calculateDistanceMeters(origin, destination);
-  return { ...route, distanceMeters: applyLowerBound(route.distanceMeters, straightMeters) };
+  return {
+    ...route,
+    distanceMeters: clampToStraightLine(route.distanceMeters, origin, destination),
+  };
+}
+
+/** Returns `{candidate, minMeters}` for the candidates that may be in range, lowest bound first. */
+async function rankByLowerBound(routingEngine, center, candidates) {
+  const nearCandidates = candidates.filter(
+    (candidate) => calculateDistanceMeters(center, candidate) <= MAX_PICKUP_DISTANCE_METERS,
+  );
+  if (nearCandidates.length === 0) return [];
+  const lowerBounds = await routingEngine.calculateLowerBounds(center, nearCandidates);
+  return nearCandidates
+    .map((candidate, index) => ({
+      candidate,
+      minMeters: clampToStraightLine(lowerBounds[index], center, candidate),
+    }))
+    .sort((left, right) => left.minMeters - right.minMeters);
 }
 
 /**
- * Returns the candidate nearest to `point` by road within MAX_PICKUP_DISTANCE_METERS, or null.
- * `measureBatch(candidates)` returns their road distances. Candidates are routed in straight-line
- * order, and those whose straight line exceeds the best road distance are never routed.
+ * Returns the candidate nearest to `center` by road within MAX_PICKUP_DISTANCE_METERS, with its
+ * `route`, or null. A candidate whose lower bound exceeds the best route so far is never routed.
  */
-async function findNearest(point, candidates, measureBatch) {
-  let queue = candidates
-    .map((candidate) => ({
-      ...candidate,
-      straightMeters: calculateDistanceMeters(point, candidate),
-    }))
-    .sort((left, right) => left.straightMeters - right.straightMeters);
+async function findNearest(routingEngine, { center, candidates, findCandidateRoute }) {
   let nearest = null;
   let bestMeters = MAX_PICKUP_DISTANCE_METERS + 1;
-  while (queue[0]?.straightMeters < bestMeters) {
-    queue = queue.filter((candidate) => candidate.straightMeters < bestMeters);
-    const batch = queue.splice(0, ROUTING_BATCH_SIZE);
-    const roadDistances = await measureBatch(batch);
-    for (const [index, candidate] of batch.entries()) {
-      const meters = applyLowerBound(roadDistances[index] ?? Infinity, candidate.straightMeters);
-      if (meters < bestMeters) {
-        nearest = candidate;
-        bestMeters = meters;
-      }
+  const ranking = await rankByLowerBound(routingEngine, center, candidates);
+  for (const { candidate, minMeters } of ranking) {
+    if (minMeters >= bestMeters) break;
+    const route = await findCandidateRoute(candidate);
+    if (route && route.distanceMeters < bestMeters) {
+      nearest = { ...candidate, route };
+      bestMeters = route.distanceMeters;
     }
   }
   return nearest;
 }
 
 /**
- * Returns `findNearestCourier(couriers)` for `pickup`. It remembers the points that it has routed, so
- * that searching again after a lost race costs little.
+ * Returns `findNearestCourier(couriers)` for `pickup`. It caches its routes, so that searching again
+ * after a lost race costs little.
  */
 export function createCourierSearch(routingEngine, pickup) {
-  const metersByPoint = new Map();
-  const getKey = ({ lat, lon }) => `${lat},${lon}`;
-
-  async function measureBatch(batch) {
-    const origins = batch.filter((courier) => !metersByPoint.has(getKey(courier)));
-    const matrix = origins.length > 0 ? await routingEngine.calculateMatrix(origins, [pickup]) : [];
-    matrix.forEach(([meters], index) => metersByPoint.set(getKey(origins[index]), meters));
-    return batch.map((courier) => metersByPoint.get(getKey(courier)));
-  }
-
-  return (couriers) => findNearest(pickup, couriers, measureBatch);
+  const findCandidateRoute = memoize((courier) => findRoadRoute(routingEngine, courier, pickup), {
+    cacheKey: ([{ lat, lon }]) => `${lat},${lon}`,
+  });
+  return (couriers) =>
+    findNearest(routingEngine, { center: pickup, candidates: couriers, findCandidateRoute });
 }
 
 export function findNearestPickup(routingEngine, position, pickups) {
-  return findNearest(position, pickups, async (batch) =>
-    (await routingEngine.calculateMatrix([position], batch)).flat(),
-  );
+  const findCandidateRoute = (pickup) => findRoadRoute(routingEngine, position, pickup);
+  return findNearest(routingEngine, { center: position, candidates: pickups, findCandidateRoute });
 }
