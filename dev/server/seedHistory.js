@@ -1,4 +1,3 @@
-import { randomInt } from "node:crypto";
 import { DAY_MS, getStartOfDay, HOUR_MS, MINUTE_MS, toConakryDate } from "@kolikry/domain";
 import { claimWithdrawal, settleWithdrawal } from "@kolikry/server/src/payouts/actions.js";
 import { addDuration, subtractDuration } from "@kolikry/server/src/platform/clock.js";
@@ -6,25 +5,31 @@ import { findWallet } from "@kolikry/server/src/wallet/queries.js";
 import { requestWithdrawal } from "@kolikry/server/src/withdrawals/service.js";
 import { createFrozenClock } from "@kolikry/server/test/support/clock.js";
 import { createEndedDelivery } from "@kolikry/server/test/support/deliveryFixtures.js";
+import { createRandom } from "@kolikry/server/test/support/random.js";
 import { NEIGHBOURHOODS } from "./sampleData.js";
-import { generateOrder, pickRandomItem } from "./sampleOrders.js";
+import { generateOrder } from "./sampleOrders.js";
 
+const RANDOM_SEED = 1;
 const HISTORY_DAY_COUNT = 30;
 const WITHDRAWAL_INTERVAL_DAYS = 3;
 const FAILED_WITHDRAWAL_AGE_DAYS = 6;
 const SHIFT_START_MS = 8 * HOUR_MS;
 const SHIFT_END_MS = 19 * HOUR_MS;
+const CANCELLATION_PROBABILITY = 0.07;
+
+const random = createRandom(RANDOM_SEED);
 
 async function insertWorkday(context, { courier, merchant }, dayStart) {
   let endedAt = addDuration(dayStart, SHIFT_START_MS);
-  for (let remainingCount = randomInt(3, 8); remainingCount > 0; remainingCount--) {
-    endedAt = addDuration(endedAt, randomInt(35, 90) * MINUTE_MS);
+  const deliveryCount = random.pickInteger(3, 7);
+  for (let index = 0; index < deliveryCount; index++) {
+    endedAt = addDuration(endedAt, random.pickInteger(35, 90) * MINUTE_MS);
     if (endedAt > context.clock.now()) return;
-    const order = generateOrder(pickRandomItem(NEIGHBOURHOODS), { maxOffsetMeters: 100 });
-    const cancellation = randomInt(15) === 0 && { cancelReason: "merchant_closed" };
+    const order = generateOrder(random, random.pickItem(NEIGHBOURHOODS), { maxOffsetMeters: 100 });
+    const isCancelled = random.pickFraction() < CANCELLATION_PROBABILITY;
     await createEndedDelivery(context, courier.id, {
       ...order,
-      ...cancellation,
+      cancelReason: isCancelled ? "merchant_closed" : null,
       merchant,
       endedAt,
     });
@@ -53,7 +58,7 @@ export async function seedHistory(context, accounts) {
     const settlement =
       ageDays === FAILED_WITHDRAWAL_AGE_DAYS
         ? { state: "failed", reason: "Plafond du compte Orange Money atteint." }
-        : { state: "paid", reference: `OM${randomInt(10 ** 8, 10 ** 9)}` };
+        : { state: "paid", reference: `OM${random.pickInteger(100_000_000, 999_999_999)}` };
     await withdrawBalance(context, accounts, addDuration(dayStart, SHIFT_END_MS), settlement);
   }
 }

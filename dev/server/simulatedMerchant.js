@@ -3,6 +3,7 @@ import { findAvailablePosition } from "@kolikry/server/src/dispatch/queries.js";
 import { subtractDuration } from "@kolikry/server/src/platform/clock.js";
 import { startLoop } from "@kolikry/server/src/platform/loop.js";
 import { createBearerClient } from "@kolikry/server/test/support/apiClient.js";
+import { createRandom } from "@kolikry/server/test/support/random.js";
 import sql from "sql-template-tag";
 import { MERCHANT_API_KEY } from "./logins.js";
 import { generateOrder } from "./sampleOrders.js";
@@ -32,9 +33,10 @@ function listOpenOrders(database, createdBefore) {
  */
 export function startSimulatedMerchant({ database, clock, logger }, serverUrl) {
   const api = createBearerClient(serverUrl, MERCHANT_API_KEY);
+  const random = createRandom(Date.now());
 
   async function postOrder(position) {
-    const order = generateOrder(position, { maxOffsetMeters: 700 });
+    const order = generateOrder(random, position, { maxOffsetMeters: 700 });
     const externalId = `${EXTERNAL_ID_PREFIX}${order.externalId}`;
     const { body } = await api.post("/merchant/deliveries", { ...order, externalId });
     console.log(`[merchant] ${body.message ?? `${order.merchantName} posted a delivery`}`);

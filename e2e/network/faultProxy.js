@@ -20,7 +20,7 @@ function formatRequestHead({ method, url, headers }) {
  * Starts a loopback proxy to `serverUrl`. With probability `proxy.faultRate`, each request,
  * response and WebSocket chunk is cut (connection reset), dropped (silence) or delayed.
  */
-export async function startFaultProxy({ serverUrl, getRandom, onFault }) {
+export async function startFaultProxy({ serverUrl, random, onFault }) {
   const { hostname, port } = new URL(serverUrl);
   const agent = new http.Agent({ keepAlive: true });
   const clientSockets = new Set();
@@ -28,11 +28,11 @@ export async function startFaultProxy({ serverUrl, getRandom, onFault }) {
 
   /** Resolves to "cut" or "drop" if the data must not pass, and otherwise to null. */
   async function injectFault(target) {
-    if (getRandom() >= proxy.faultRate) return null;
-    const type = FAULT_TYPES[Math.floor(getRandom() * FAULT_TYPES.length)];
+    if (random.pickFraction() >= proxy.faultRate) return null;
+    const type = random.pickItem(FAULT_TYPES);
     onFault(`${target} ${type}`);
     if (type !== "delay") return type;
-    await waitFor(getRandom() * MAX_DELAY_MS);
+    await waitFor(random.pickInteger(0, MAX_DELAY_MS));
     return null;
   }
 

@@ -10,7 +10,7 @@ const MAX_REACTION_MS = 4 * SECOND_MS;
 const KILL_PROBABILITY = 0.08;
 
 /** Creates a courier who acts on what the app's real services show, as the screens let them. */
-export function createSimulatedCourier({ apiUrl, phone, getRandom, onKill }) {
+export function createSimulatedCourier({ apiUrl, phone, random, onKill }) {
   const device = { ...createFakeDevice(), WebSocket, httpAdapter: "http" };
   const deliveredIds = [];
   const confirmedWithdrawalIds = [];
@@ -84,9 +84,9 @@ export function createSimulatedCourier({ apiUrl, phone, getRandom, onKill }) {
 
   async function workUntil(isDone) {
     while (!isDone()) {
-      await waitFor(getRandom() * MAX_REACTION_MS);
+      await waitFor(random.pickInteger(0, MAX_REACTION_MS));
       await tapMainAction();
-      if (getRandom() < KILL_PROBABILITY) {
+      if (random.pickFraction() < KILL_PROBABILITY) {
         onKill();
         await killApp();
         await launchApp();

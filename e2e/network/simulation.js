@@ -4,29 +4,30 @@ import {
   createBearerClient,
   expectSuccess,
 } from "@kolikry/server/test/support/apiClient.js";
+import { createRandom } from "@kolikry/server/test/support/random.js";
 import { startFaultProxy } from "./faultProxy.js";
-import { createRandom } from "./random.js";
 import { createSimulatedCourier } from "./simulatedCourier.js";
 import { startVirtualTime, waitFor } from "./virtualTime.js";
 
 const COURIER_COUNT = 4;
+const MAX_SEED = 2 ** 31 - 1;
 const FAULT_RATE = 0.2;
 const OPERATIONS_INTERVAL_MS = 2 * SECOND_MS;
 const TIMEOUT_PER_DELIVERY_MS = 5 * MINUTE_MS;
 // Longer than a delayed request, a missed heartbeat and the maximum backoff together.
 const RECOVERY_MS = 2 * MINUTE_MS;
 
-async function startPhone({ server, seed, countEvent }) {
+async function startPhone({ server, pickSeed, countEvent }) {
   const { phone } = await server.callFixture("createCourier");
   const proxy = await startFaultProxy({
     serverUrl: server.url,
-    getRandom: createRandom(`${seed}:proxy`),
+    random: createRandom(pickSeed()),
     onFault: countEvent,
   });
   const courier = createSimulatedCourier({
     apiUrl: proxy.url,
     phone,
-    getRandom: createRandom(`${seed}:courier`),
+    random: createRandom(pickSeed()),
     onKill: () => countEvent("app kill"),
   });
   await courier.signIn(() => server.callFixture("getSignInCode", phone));
@@ -84,13 +85,15 @@ async function collectResult({ courier, directApi }) {
 
 /** Has several phones complete `deliveryCount` deliveries under faults, and then recover. */
 export async function runSimulation({ server, seed, deliveryCount }) {
+  const random = createRandom(seed);
+  const pickSeed = () => random.pickInteger(0, MAX_SEED);
   const eventCounts = {};
   const countEvent = (name) => (eventCounts[name] = (eventCounts[name] ?? 0) + 1);
   const phones = [];
   const stopVirtualTime = startVirtualTime(server);
   try {
     for (let index = 0; index < COURIER_COUNT; index += 1) {
-      phones.push(await startPhone({ server, seed: `${seed}:${index}`, countEvent }));
+      phones.push(await startPhone({ server, pickSeed, countEvent }));
     }
     phones.forEach(({ proxy }) => (proxy.faultRate = FAULT_RATE));
     const postedIds = await runShift({ server, phones, deliveryCount });

@@ -4,7 +4,7 @@ import { startServerProcess } from "@kolikry/server/test/support/serverProcess.j
 import { FAULT_TARGETS, FAULT_TYPES } from "./faultProxy.js";
 import { runSimulation } from "./simulation.js";
 
-const seed = process.env.SEED ?? "1";
+const seed = Number(process.env.SEED ?? 1);
 const deliveryCount = Number(process.env.DELIVERY_COUNT ?? 12);
 
 const server = await startServerProcess();
