@@ -1,11 +1,12 @@
 import sql from "sql-template-tag";
 
 // An effect names one write, such as "delivery ID picked_up". This statement lists the effects that
-// the database holds. `is_automatic` marks those that the server may apply without a request.
+// the database holds. `is_implied` marks those that result from another recorded write.
 const SELECT_STORED_EFFECTS = sql`
-  SELECT format('order %s created', external_id) AS effect, false AS is_automatic FROM deliveries
+  SELECT format('order %s created', external_id) AS effect, false AS is_implied FROM deliveries
   UNION ALL
-  SELECT format('offer %s ended', id), result <> 'declined' FROM offers WHERE result <> 'pending'
+  SELECT format('delivery %s answered by %s', delivery_id, courier_id), result = 'accepted'
+  FROM offers WHERE result IN ('accepted', 'declined')
   UNION ALL
   SELECT format('delivery %s accepted by %s for %s', id, courier_id, earning_gnf), false
   FROM deliveries WHERE accepted_at IS NOT NULL
@@ -50,8 +51,8 @@ export function createWriteModel() {
     const storedEffects = new Set(rows.map(({ effect }) => effect));
     const lostEffects = [...acknowledgedEffects].filter((effect) => !storedEffects.has(effect));
     const unacknowledgedRows = rows.filter(
-      ({ effect, isAutomatic }) =>
-        !isAutomatic && !acknowledgedEffects.has(effect) && !indeterminateEffects.has(effect),
+      ({ effect, isImplied }) =>
+        !isImplied && !acknowledgedEffects.has(effect) && !indeterminateEffects.has(effect),
     );
     return [
       ...lostEffects.map((effect) => `Acknowledged but not stored: ${effect}`),

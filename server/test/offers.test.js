@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { describe, it } from "node:test";
-import { SECOND_MS } from "@kolikry/domain";
+import { OFFER_TIMEOUT_MS, REOFFER_DELAY_MS, SECOND_MS } from "@kolikry/domain";
 import {
   countOutcomes,
   expectRefusal,
@@ -231,5 +231,54 @@ describe("POST /offers/:id/decline", () => {
     await declineCurrentOffer(testServer, courier);
 
     assert.deepEqual(await searchDatabase(testServer, [offer.pickupPolyline]), []);
+  });
+});
+
+describe("a decline that arrives after its offer expired", () => {
+  /** Returns `{courier, merchant, offer}` once the delivery of the expired `offer` is offered again. */
+  async function startRepeatedOffer() {
+    const { courier, merchant, offer } = await startOffer();
+    await testServer.advanceClock(OFFER_TIMEOUT_MS);
+    await testServer.advanceClock(REOFFER_DELAY_MS);
+    assert.equal((await getOffer(courier)).delivery.id, offer.delivery.id);
+    return { courier, merchant, offer };
+  }
+
+  it("prevents another offer of the delivery to that courier", async () => {
+    const { courier, offer } = await startOffer();
+    await testServer.advanceClock(OFFER_TIMEOUT_MS);
+
+    await expectSuccess(postDecline(courier, offer));
+    await testServer.advanceClock(REOFFER_DELAY_MS);
+
+    assert.equal(await getOffer(courier), null);
+  });
+
+  it("leaves the next courier's offer pending", async () => {
+    const { courier, offer } = await startOffer();
+    const nextCourier = await createOnlineCourier(testServer);
+    await testServer.advanceClock(OFFER_TIMEOUT_MS);
+    const { id } = await getOffer(nextCourier);
+
+    await expectSuccess(postDecline(courier, offer));
+
+    assertFields(await getOffer(nextCourier), { id });
+  });
+
+  it("ends a repeated offer of the delivery", async () => {
+    const { courier, offer } = await startRepeatedOffer();
+
+    await expectSuccess(postDecline(courier, offer));
+
+    assert.equal(await getOffer(courier), null);
+  });
+
+  it("leaves the delivery with a courier who accepted the repeated offer", async () => {
+    const { courier, merchant, offer } = await startRepeatedOffer();
+    await acceptCurrentOffer(courier);
+
+    await expectSuccess(postDecline(courier, offer));
+
+    assertFields(await getMerchantDelivery(merchant, offer.delivery.id), { state: "accepted" });
   });
 });

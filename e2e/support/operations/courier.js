@@ -39,7 +39,7 @@ export async function declineOffer({ model, courier }) {
   const offer = await readOffer(courier);
   if (!offer) return null;
   const response = await courier.api.post(`/offers/${offer.id}/decline`);
-  model.recordWrite(`offer ${offer.id} ended`, response);
+  model.recordWrite(`delivery ${offer.delivery.id} answered by ${courier.id}`, response);
   return response;
 }
 

@@ -1,12 +1,22 @@
 import sql from "sql-template-tag";
-import { insertRow } from "../platform/rows.js";
+import { insertRow, updateRow } from "../platform/rows.js";
 
 export function insertOffer(client, values) {
   return insertRow(client, "offers", values);
 }
 
+export function updateOffer(client, offerId, values) {
+  return updateRow(client, "offers", offerId, values);
+}
+
 export function findOffer(client, offerId) {
   return client.queryRow(sql`SELECT * FROM offers WHERE id = ${offerId}`);
+}
+
+export function findLatestOffer(client, { deliveryId, courierId }) {
+  return client.queryRow(sql`
+    SELECT * FROM offers WHERE delivery_id = ${deliveryId} AND courier_id = ${courierId}
+    ORDER BY created_at DESC LIMIT 1`);
 }
 
 /** Returns the pending offer with its courier's `vehicleType`, or null. */

@@ -4,7 +4,13 @@ import { findDelivery, lockDelivery } from "../deliveries/queries.js";
 import { serializeCourierDelivery } from "../deliveries/serializers.js";
 import { assignDelivery } from "../deliveries/transitions.js";
 import { ApiError, createNotFoundError } from "../platform/errors.js";
-import { findOffer, findPendingOfferOfCourier, listOverdueOffers } from "./queries.js";
+import {
+  findLatestOffer,
+  findOffer,
+  findPendingOfferOfCourier,
+  listOverdueOffers,
+  updateOffer,
+} from "./queries.js";
 import { endOffer, releaseOffer } from "./transitions.js";
 
 export async function getCurrentOffer({ database, clock }, courierId) {
@@ -46,11 +52,22 @@ export function acceptOffer(dependencies, courierId, offerId) {
   });
 }
 
+/**
+ * Declines the delivery of `offerId` permanently. A delayed request can arrive after that offer has
+ * expired or been repeated, so it applies to the courier's latest offer of the delivery.
+ */
 export function declineOffer(dependencies, courierId, offerId) {
   return dependencies.database.runTransaction(async (transaction) => {
     const offer = await findOffer(transaction, offerId);
     if (offer?.courierId !== courierId) throw createNotFoundError("Offer", offerId);
-    await releaseOffer(dependencies, transaction, offer, "declined");
+    const { deliveryId } = offer;
+    await lockDelivery(transaction, deliveryId);
+    const latestOffer = await findLatestOffer(transaction, { deliveryId, courierId });
+    if (latestOffer.result === "pending") {
+      await releaseOffer(dependencies, transaction, latestOffer, "declined");
+    } else if (latestOffer.result === "expired") {
+      await updateOffer(transaction, latestOffer.id, { result: "declined" });
+    }
   });
 }
 
