@@ -43,7 +43,10 @@ export function createUploads({ device: { photos, storage }, api, courier }) {
   async function uploadPhoto(kind, sourceUri) {
     compressionStore.setState({ [kind]: true });
     try {
-      uploadFile(kind, await compressPhoto(photos, sourceUri));
+      const uri = await compressPhoto(photos, sourceUri);
+      // If the session has ended meanwhile, a stored file would be uploaded for the next courier.
+      if (courier.getData()) uploadFile(kind, uri);
+      else photos.deletePhoto(uri);
     } finally {
       compressionStore.setState({ [kind]: false });
     }

@@ -1,7 +1,7 @@
 import { MAX_BACKOFF_MS } from "../../services/retry.js";
 import { UPLOAD_STALL_TIMEOUT_MS } from "../../services/transfer.js";
 import { buildDraftCourier } from "../support/fixtures.js";
-import { flushPromises, startServices } from "../support/startServices.js";
+import { flushPromises, signIn, startServices } from "../support/startServices.js";
 
 jest.useFakeTimers();
 
@@ -182,4 +182,18 @@ test("signing out deletes the photos from the phone", async () => {
   await services.account.signOut();
 
   expect(device.photos.deletedUris).toEqual([device.photos.nextUri]);
+});
+
+test("a photo taken after the session has ended is not uploaded for the next courier", async () => {
+  const { server, device, services, pickPhoto } = await startApplication();
+  device.photos.pickPhoto = async () => {
+    server.endSession();
+    return device.photos.nextUri;
+  };
+  await pickPhoto("id_card");
+
+  server.state.courier = buildDraftCourier({ id: "other" });
+  await signIn({ services, server });
+
+  expect(server.getRequests("POST /documents")).toEqual([]);
 });
