@@ -5,7 +5,7 @@ import { selectActiveDelivery } from "./deliveryState.js";
 import { isOfferOpen } from "./offers.js";
 
 /** Gets the courier's attention by sound, vibration, local notifications and a lit screen. */
-export function createAlerts({ device, i18n, courier, offers, deliveries }) {
+export function createAlerts({ device, i18n, courier, offers, deliveries, supportMail }) {
   const { appState, display, notifications, ringer } = device;
   const store = createStore(() => ({ areNotificationsBlocked: false }));
 
@@ -32,8 +32,10 @@ export function createAlerts({ device, i18n, courier, offers, deliveries }) {
     const offerState = offers.store.getState();
     const isUnanswered = offerState.status === "pending" && !offerState.error;
     const hasDelivery = selectActiveDelivery(deliveries.store.getState()) !== null;
+    // On iOS the app stays active behind the mail composer, which covers the offer sheet.
+    const isSheetHidden = !appState.isActive() || supportMail.store.getState().isComposerOpen;
     setRinging(isUnanswered);
-    setNotifiedOffer(isUnanswered && !appState.isActive() ? offerState.offer : null);
+    setNotifiedOffer(isUnanswered && isSheetHidden ? offerState.offer : null);
     // Android sets this flag on the current activity, and there may be none in the background.
     setKeepAwake(appState.isActive() && (isOfferOpen(offerState) || hasDelivery));
   }
@@ -78,6 +80,7 @@ export function createAlerts({ device, i18n, courier, offers, deliveries }) {
   }
 
   offers.store.subscribe(updateAlerts);
+  supportMail.store.subscribe(updateAlerts);
   deliveries.store.subscribe(handleDeliveryChange);
   courier.subscribe(handleCourierChange);
   return { store, updateAlerts, rescheduleOfflineAlert, requestPermission, checkPermission };

@@ -14,6 +14,7 @@ import { createQueryCache } from "./queryCache.js";
 import { createRecords } from "./records.js";
 import { createSession } from "./session.js";
 import { createShift } from "./shift.js";
+import { createSupportMail } from "./supportMail.js";
 import { createTracking } from "./tracking.js";
 import { createUploads } from "./uploads.js";
 import { createWallet } from "./wallet.js";
@@ -47,7 +48,8 @@ export function createServices({ config, device }) {
   const tracking = createTracking({ device, i18n, position });
   const deliveries = createDeliveries({ device, api, position, onDeliveryEnded });
   const offers = createOffers({ device, api, deliveries });
-  const alerts = createAlerts({ device, i18n, courier, offers, deliveries });
+  const supportMail = createSupportMail({ config, device, courier });
+  const alerts = createAlerts({ device, i18n, courier, offers, deliveries, supportMail });
 
   const services = {
     config,
@@ -65,6 +67,7 @@ export function createServices({ config, device }) {
     tracking,
     deliveries,
     offers,
+    supportMail,
     alerts,
     shift: createShift({
       device,

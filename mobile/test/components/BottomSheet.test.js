@@ -6,6 +6,7 @@ import { Button } from "../../components/Button.js";
 import { useConfirm } from "../../context/ConfirmContext.js";
 import { OverlayProvider } from "../../context/OverlayProvider.js";
 import { useContactSupport } from "../../context/SupportContext.js";
+import { keepComposerOpen } from "../support/keepComposerOpen.js";
 import { renderWithServices } from "../support/renderWithServices.js";
 import { finishTransitions, performAction, pressButton } from "../support/userActions.js";
 
@@ -121,14 +122,6 @@ describe("a confirmation", () => {
 });
 
 describe("the mail composer", () => {
-  /** Returns a function that closes the composer. */
-  function keepComposerOpen(device) {
-    let closeComposer;
-    const result = new Promise((resolve) => (closeComposer = () => resolve(true)));
-    device.mail.composeMail = jest.fn(() => result);
-    return closeComposer;
-  }
-
   test("opens only after the sheet on screen has closed", async () => {
     const { device, requestSheets } = await renderSheets();
     await requestSheets("first");

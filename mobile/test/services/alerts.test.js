@@ -1,5 +1,6 @@
 import { OFFER_TIMEOUT_MS, POSITION_TIMEOUT_MS } from "@kolikry/domain";
 import { buildCourier, buildDelivery, buildOffer } from "../support/fixtures.js";
+import { keepComposerOpen } from "../support/keepComposerOpen.js";
 import { flushPromises, startServices } from "../support/startServices.js";
 
 jest.useFakeTimers();
@@ -48,6 +49,31 @@ test("the notification disappears when the offer ends", async () => {
   await jest.advanceTimersByTimeAsync(OFFER_TIMEOUT_MS);
 
   expect(device.notifications.visible.has("offer")).toBe(false);
+});
+
+describe("an offer behind the mail composer", () => {
+  async function receiveOfferBehindComposer() {
+    const { server, device, services } = await startShift();
+    const closeComposer = keepComposerOpen(device);
+    services.supportMail.composeMail({ subject: "Courier support" });
+    server.emitEvent("offer", buildOffer());
+    return { device, closeComposer };
+  }
+
+  test("shows a notification", async () => {
+    const { device } = await receiveOfferBehindComposer();
+
+    expect(device.notifications.visible.has("offer")).toBe(true);
+  });
+
+  test("has no notification once the composer has closed", async () => {
+    const { device, closeComposer } = await receiveOfferBehindComposer();
+
+    closeComposer();
+    await flushPromises();
+
+    expect(device.notifications.visible.has("offer")).toBe(false);
+  });
 });
 
 test("the screen stays awake during an offer", async () => {
