@@ -8,6 +8,8 @@ const straightLineEngine = {
     distanceMeters: calculateDistanceMeters(origin, destination),
     polyline: polyline.encode([origin, destination].map(({ lat, lon }) => [lat, lon])),
   }),
+  calculateMatrix: async (origins, destinations) =>
+    origins.map((origin) => destinations.map((point) => calculateDistanceMeters(origin, point))),
   calculateLowerBounds: async (center, points) =>
     points.map((point) => calculateDistanceMeters(center, point)),
 };

@@ -22,6 +22,8 @@ const FAR = offsetPoint(TAOUYAH, { northMeters: 1500 }); // 1500 m, 1659 m
 const BESIDE_ROAD = offsetPoint(TAOUYAH, { eastMeters: 200 }); // 200 m, 181 m
 const WITH_DETOUR = offsetPoint(TAOUYAH, { northMeters: 700, eastMeters: 700 }); // 990 m, 1650 m
 const WITHOUT_DETOUR = offsetPoint(TAOUYAH, { northMeters: -800, eastMeters: 800 }); // 1131 m, 1241 m
+const REMOTE_WITH_DETOUR = offsetPoint(TAOUYAH, { northMeters: -1500, eastMeters: 2000 }); // 2500 m, 3596 m
+const REMOTE_WITHOUT_DETOUR = offsetPoint(TAOUYAH, { northMeters: -2000, eastMeters: 2000 }); // 2828 m, 3105 m
 const JUST_IN_RANGE = offsetPoint(TAOUYAH, { eastMeters: 3500 }); // 3500 m, 4838 m
 const OUT_OF_RANGE_BY_ROAD = MADINA; // 4170 m, 6200 m
 const OPEN_SEA_NEAR_SHORE = offsetPoint(TAOUYAH, { eastMeters: -3000 }); // 3000 m, no road
@@ -59,6 +61,15 @@ describe("the choice of a courier", () => {
     await postDelivery(testServer);
 
     assertFields(await getOffer(courier), { distanceToPickupMeters: 1241 });
+  });
+
+  it("prefers the nearest by road when every courier is kilometres away", async () => {
+    await sendInParallel(7, () => createOnlineCourier(testServer, REMOTE_WITH_DETOUR));
+    const courier = await createOnlineCourier(testServer, REMOTE_WITHOUT_DETOUR);
+
+    const delivery = await postDelivery(testServer);
+
+    assert.equal(await getOfferedDeliveryId(courier), delivery.id);
   });
 
   it("never reports a distance under the straight line", async () => {

@@ -16,6 +16,10 @@ async function createTemporaryDirectory(context) {
   return directory;
 }
 
+function roundMatrix(matrix) {
+  return matrix.map((row) => row.map((meters) => meters && Math.round(meters / 10) * 10));
+}
+
 describe("findRoute", () => {
   it("returns the road distance in metres", async () => {
     const { distanceMeters } = await engine.findRoute(KIPE, TAOUYAH);
@@ -39,6 +43,20 @@ describe("findRoute", () => {
 
   it("returns null for the point 0,0 of a failed GPS fix", async () => {
     assert.equal(await engine.findRoute({ lat: 0, lon: 0 }, TAOUYAH), null);
+  });
+});
+
+describe("calculateMatrix", () => {
+  it("returns one row of metres per origin", async () => {
+    const matrix = await engine.calculateMatrix([KIPE, MADINA], [TAOUYAH]);
+
+    assert.deepEqual(roundMatrix(matrix), [[3920], [6200]]);
+  });
+
+  it("returns null for an off-road origin and still routes the others", async () => {
+    const matrix = await engine.calculateMatrix([KIPE, OPEN_SEA, MADINA], [TAOUYAH]);
+
+    assert.deepEqual(roundMatrix(matrix), [[3920], [null], [6200]]);
   });
 });
 

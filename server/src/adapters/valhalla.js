@@ -22,13 +22,22 @@ function toRoadsideLocation(point) {
   return { ...toLocation(point), search_cutoff: MAX_ROAD_SNAP_METERS };
 }
 
+function createActor(valhallaConfig, matrixAlgorithm) {
+  const thor = { ...valhallaConfig.thor, source_to_target_algorithm: matrixAlgorithm };
+  return new Actor({ ...valhallaConfig, thor });
+}
+
 /** Returns a routing engine on the streets of `config.roadNetworkFile`. Points are `{lat, lon}`. */
 export async function createValhallaEngine(config) {
-  const actor = new Actor(await prepareTiles(config));
+  const valhallaConfig = await prepareTiles(config);
+  // "costmatrix" agrees with routes, but searches from every point. "timedistancematrix" searches
+  // once, but its many-to-one results have wrong turn costs, so it gives only lower bounds.
+  const routeActor = createActor(valhallaConfig, "costmatrix");
+  const lowerBoundActor = createActor(valhallaConfig, "timedistancematrix");
   const limitConcurrency = pLimit(MAX_CONCURRENT_CALLS);
 
   /** Returns the response of `action`, or null when its points are unroutable. */
-  async function callActor(action, request) {
+  async function callActor(actor, action, request) {
     try {
       return await limitConcurrency(() => actor[action]({ ...request, costing: COSTING }));
     } catch (error) {
@@ -39,7 +48,7 @@ export async function createValhallaEngine(config) {
 
   /** Returns `{distanceMeters, polyline}`, or null when there is no route. */
   async function findRoute(origin, destination) {
-    const response = await callActor("route", {
+    const response = await callActor(routeActor, "route", {
       locations: [origin, destination].map(toRoadsideLocation),
       format: "osrm",
       shape_format: "polyline5",
@@ -50,13 +59,35 @@ export async function createValhallaEngine(config) {
     return { distanceMeters: distance, polyline: geometry };
   }
 
+  /** Returns the road distance in metres as `[originIndex][destinationIndex]`; null for no route. */
+  async function calculateMatrix(origins, destinations) {
+    const response = await callActor(routeActor, "matrix", {
+      sources: origins.map(toRoadsideLocation),
+      targets: destinations.map(toRoadsideLocation),
+      verbose: false,
+    });
+    // One off-road point fails the whole request, so the pairs are then routed one by one.
+    if (!response) return calculateMatrixByPair(origins, destinations);
+    return response.sources_to_targets.distances.map((row) =>
+      row.map((kilometers) => (kilometers === null ? null : kilometers * 1000)),
+    );
+  }
+
+  function calculateMatrixByPair(origins, destinations) {
+    async function calculateRow(origin) {
+      const routes = await Promise.all(destinations.map((point) => findRoute(origin, point)));
+      return routes.map((route) => route?.distanceMeters ?? null);
+    }
+    return Promise.all(origins.map(calculateRow));
+  }
+
   /**
    * Returns, for each of `points`, a lower bound in metres of its routes to and from `center`, or
-   * Infinity if it is out of pickup range. One graph search serves all of them.
+   * Infinity if it is far out of pickup range.
    */
   async function calculateLowerBounds(center, points) {
-    // Without `search_cutoff`, because one off-road point would fail the whole request.
-    const response = await callActor("matrix", {
+    // Without `search_cutoff`, an off-road point does not fail the request.
+    const response = await callActor(lowerBoundActor, "matrix", {
       sources: [toLocation(center)],
       targets: points.map(toLocation),
       costing_options: { [COSTING]: LOWER_BOUND_OPTIONS },
@@ -71,5 +102,5 @@ export async function createValhallaEngine(config) {
     );
   }
 
-  return { findRoute, calculateLowerBounds };
+  return { findRoute, calculateMatrix, calculateLowerBounds };
 }

@@ -1,68 +1,90 @@
 import { calculateDistanceMeters, MAX_PICKUP_DISTANCE_METERS } from "@kolikry/domain";
-import memoize from "memoize";
+
+const ROUTING_BATCH_SIZE = 5;
+// From this far, the candidates' straight lines are too alike to rule any of them out.
+const ROAD_BOUND_THRESHOLD_METERS = 1000;
 
 // Snapping both ends to a road can shorten a route below the straight line.
-function clampToStraightLine(roadMeters, origin, destination) {
-  return Math.round(Math.max(roadMeters, calculateDistanceMeters(origin, destination)));
+function applyLowerBound(roadMeters, straightMeters) {
+  return Math.round(Math.max(roadMeters, straightMeters));
 }
 
 /** Returns `{distanceMeters, polyline}` from `origin` to `destination`, or null. */
 export async function findRoadRoute(routingEngine, origin, destination) {
   const route = await routingEngine.findRoute(origin, destination);
   if (!route) return null;
-  return {
-    ...route,
-    distanceMeters: clampToStraightLine(route.distanceMeters, origin, destination),
-  };
+  const straightMeters = calculateDistanceMeters(origin, destination);
+  return { ...route, distanceMeters: applyLowerBound(route.distanceMeters, straightMeters) };
 }
 
-/** Returns `{candidate, minMeters}` for the candidates that may be in range, lowest bound first. */
-async function rankByLowerBound(routingEngine, center, candidates) {
-  const nearCandidates = candidates.filter(
-    (candidate) => calculateDistanceMeters(center, candidate) <= MAX_PICKUP_DISTANCE_METERS,
-  );
-  if (nearCandidates.length === 0) return [];
-  const lowerBounds = await routingEngine.calculateLowerBounds(center, nearCandidates);
-  return nearCandidates
+/** Returns the candidates sorted by `minMeters`, a lower bound of their road distance to `point`. */
+async function rankCandidates(routingEngine, point, candidates) {
+  const candidatesInRange = candidates
+    .map((candidate) => ({
+      ...candidate,
+      straightMeters: calculateDistanceMeters(point, candidate),
+    }))
+    .filter(({ straightMeters }) => straightMeters <= MAX_PICKUP_DISTANCE_METERS);
+  const needsRoadBounds =
+    candidatesInRange.length > ROUTING_BATCH_SIZE &&
+    candidatesInRange.every(({ straightMeters }) => straightMeters > ROAD_BOUND_THRESHOLD_METERS);
+  const roadBounds = needsRoadBounds
+    ? await routingEngine.calculateLowerBounds(point, candidatesInRange)
+    : [];
+  return candidatesInRange
     .map((candidate, index) => ({
-      candidate,
-      minMeters: clampToStraightLine(lowerBounds[index], center, candidate),
+      ...candidate,
+      minMeters: applyLowerBound(roadBounds[index] ?? 0, candidate.straightMeters),
     }))
     .sort((left, right) => left.minMeters - right.minMeters);
 }
 
 /**
- * Returns the candidate nearest to `center` by road within MAX_PICKUP_DISTANCE_METERS, with its
- * `route`, or null. A candidate whose lower bound exceeds the best route so far is never routed.
+ * Returns the ranked candidate nearest by road within MAX_PICKUP_DISTANCE_METERS, or null.
+ * `measureBatch(candidates)` returns their road distances. A candidate whose lower bound exceeds the
+ * best distance so far is never routed.
  */
-async function findNearest(routingEngine, { center, candidates, findCandidateRoute }) {
+async function findNearest(rankedCandidates, measureBatch) {
   let nearest = null;
   let bestMeters = MAX_PICKUP_DISTANCE_METERS + 1;
-  const ranking = await rankByLowerBound(routingEngine, center, candidates);
-  for (const { candidate, minMeters } of ranking) {
-    if (minMeters >= bestMeters) break;
-    const route = await findCandidateRoute(candidate);
-    if (route && route.distanceMeters < bestMeters) {
-      nearest = { ...candidate, route };
-      bestMeters = route.distanceMeters;
+  const queue = [...rankedCandidates];
+  while (queue[0]?.minMeters < bestMeters) {
+    const batch = queue
+      .splice(0, ROUTING_BATCH_SIZE)
+      .filter(({ minMeters }) => minMeters < bestMeters);
+    const roadDistances = await measureBatch(batch);
+    for (const [index, candidate] of batch.entries()) {
+      const meters = applyLowerBound(roadDistances[index] ?? Infinity, candidate.straightMeters);
+      if (meters < bestMeters) {
+        nearest = candidate;
+        bestMeters = meters;
+      }
     }
   }
   return nearest;
 }
 
 /**
- * Returns `findNearestCourier(couriers)` for `pickup`. It caches its routes, so that searching again
- * after a lost race costs little.
+ * Returns `findNearestCourier(couriers)` for `pickup`. It caches the distances that it has routed, so
+ * that searching again after a lost race costs little.
  */
 export function createCourierSearch(routingEngine, pickup) {
-  const findCandidateRoute = memoize((courier) => findRoadRoute(routingEngine, courier, pickup), {
-    cacheKey: ([{ lat, lon }]) => `${lat},${lon}`,
-  });
-  return (couriers) =>
-    findNearest(routingEngine, { center: pickup, candidates: couriers, findCandidateRoute });
+  const metersByPoint = new Map();
+  const getKey = ({ lat, lon }) => `${lat},${lon}`;
+
+  async function measureBatch(batch) {
+    const origins = batch.filter((courier) => !metersByPoint.has(getKey(courier)));
+    const matrix = origins.length > 0 ? await routingEngine.calculateMatrix(origins, [pickup]) : [];
+    matrix.forEach(([meters], index) => metersByPoint.set(getKey(origins[index]), meters));
+    return batch.map((courier) => metersByPoint.get(getKey(courier)));
+  }
+
+  return async (couriers) =>
+    findNearest(await rankCandidates(routingEngine, pickup, couriers), measureBatch);
 }
 
-export function findNearestPickup(routingEngine, position, pickups) {
-  const findCandidateRoute = (pickup) => findRoadRoute(routingEngine, position, pickup);
-  return findNearest(routingEngine, { center: position, candidates: pickups, findCandidateRoute });
+export async function findNearestPickup(routingEngine, position, pickups) {
+  const measureBatch = async (batch) =>
+    (await routingEngine.calculateMatrix([position], batch)).flat();
+  return findNearest(await rankCandidates(routingEngine, position, pickups), measureBatch);
 }

@@ -13,7 +13,7 @@ import {
   listCandidatePickups,
   listDueRetries,
 } from "./queries.js";
-import { createCourierSearch, findNearestPickup } from "./roadDistance.js";
+import { createCourierSearch, findNearestPickup, findRoadRoute } from "./roadDistance.js";
 
 // Concurrent dispatches can pick the same courier. Past this many lost races, the retry loop takes over.
 const MAX_DISPATCH_ATTEMPTS = 10;
@@ -23,13 +23,14 @@ const RETRY_BATCH_SIZE = 20;
 const RETRY_TIME_BUDGET_MS = 100;
 
 /** Returns `{courierId, route}` of the nearest eligible courier, preferring those not yet asked. */
-async function selectCourier({ database, clock }, delivery, findNearestCourier) {
+async function selectCourier({ database, routingEngine, clock }, delivery, findNearestCourier) {
   const pickup = getPickupPoint(delivery);
   for (const isReoffer of [false, true]) {
     const search = { deliveryId: delivery.id, pickup, isReoffer, now: clock.now() };
     const candidates = await listCandidateCouriers(database, search);
     const nearest = await findNearestCourier(candidates);
-    if (nearest) return nearest;
+    const route = nearest && (await findRoadRoute(routingEngine, nearest, pickup));
+    if (route) return { courierId: nearest.courierId, route };
   }
   return null;
 }
@@ -68,6 +69,14 @@ export async function dispatchDelivery(dependencies, deliveryId) {
   }
 }
 
+/** Offers a delivery that is still open to a courier who is in range, but not among its candidates. */
+async function createFallbackOffer(dependencies, { courierId, position }, pickup) {
+  const { database, routingEngine } = dependencies;
+  if ((await findDelivery(database, pickup.deliveryId)).state !== "open") return;
+  const route = await findRoadRoute(routingEngine, position, pickup);
+  if (route) await createOffer(dependencies, pickup.deliveryId, { courierId, route });
+}
+
 /** Dispatches the waiting deliveries in the courier's range, nearest first, until they have an offer. */
 export async function dispatchCourier(dependencies, courierId) {
   const { database, routingEngine, clock, dispatcher } = dependencies;
@@ -83,10 +92,7 @@ export async function dispatchCourier(dependencies, courierId) {
     );
     if (!pickup) return;
     await dispatcher.scheduleDelivery(pickup.deliveryId);
-    // A delivery that is still open has this courier in range, but not among its candidates.
-    if ((await findDelivery(database, pickup.deliveryId)).state === "open") {
-      await createOffer(dependencies, pickup.deliveryId, { courierId, route: pickup.route });
-    }
+    await createFallbackOffer(dependencies, { courierId, position }, pickup);
   }
 }
 
