@@ -4,7 +4,8 @@ import sharp from "sharp";
 import { ApiError } from "../platform/errors.js";
 
 const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);
-const JPEG_QUALITY = 85;
+// Optimised coding would double the conversion time, to save 3% of the bytes.
+const JPEG_OPTIONS = { quality: 85, optimiseCoding: false };
 // A progressive JPEG of MAX_DOCUMENT_PIXELS takes hundreds of megabytes and one of Node's four
 // pool threads, which routing also needs.
 const MAX_CONCURRENT_CONVERSIONS = 1;
@@ -19,7 +20,7 @@ function convertJpeg(file) {
       fit: "inside",
       withoutEnlargement: true,
     })
-    .jpeg({ quality: JPEG_QUALITY })
+    .jpeg(JPEG_OPTIONS)
     .toBuffer();
 }
 
