@@ -1,10 +1,7 @@
 // One process of a cluster: the production entry point, except for the clock and the webhook policy.
-import { createKannelGateway } from "@kolikry/server/src/adapters/kannel.js";
-import { createSmtpMailer } from "@kolikry/server/src/adapters/smtp.js";
-import { createValhallaEngine } from "@kolikry/server/src/adapters/valhalla.js";
 import { buildServer } from "@kolikry/server/src/app.js";
 import { startServer, waitForTerminationSignal } from "@kolikry/server/src/lifecycle.js";
-import { createDatabase } from "@kolikry/server/src/platform/database.js";
+import { createProductionAdapters } from "@kolikry/server/src/productionAdapters.js";
 import { createLoopbackWebhookClient } from "@kolikry/server/test/support/webhookClient.js";
 import { createSharedClock } from "./sharedClock.js";
 
@@ -14,11 +11,7 @@ process.channel.unref();
 
 const { config, clockFile } = JSON.parse(process.env.SERVER_OPTIONS);
 const server = buildServer({
-  config,
-  database: createDatabase(config),
-  routingEngine: await createValhallaEngine(config),
-  smsGateway: createKannelGateway(config),
-  mailer: createSmtpMailer(config),
+  ...(await createProductionAdapters(config)),
   webhookClient: createLoopbackWebhookClient(),
   clock: createSharedClock(clockFile),
 });
