@@ -1,5 +1,5 @@
 import { MINUTE_MS, SECOND_MS } from "@kolikry/domain";
-import { Logger, run, runOnce } from "graphile-worker";
+import { Logger, run } from "graphile-worker";
 import sql from "sql-template-tag";
 import { startLoop } from "./loop.js";
 
@@ -36,7 +36,7 @@ export async function unlockStaleJobs({ database }) {
 }
 
 /** `handlers` maps a job name to `async (dependencies, payload, job)`. */
-function createRunnerOptions(dependencies, handlers) {
+export function createRunnerOptions(dependencies, handlers) {
   const { database, logger } = dependencies;
   const tasks = Object.entries(handlers).map(([name, handleJob]) => [
     name,
@@ -77,9 +77,4 @@ export async function startJobRunner(dependencies, handlers, crontab) {
       await runner?.stop();
     },
   };
-}
-
-/** Runs the jobs that are due, then returns. */
-export function runDueJobs(dependencies, handlers) {
-  return runOnce(createRunnerOptions(dependencies, handlers));
 }

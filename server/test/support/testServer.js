@@ -1,11 +1,11 @@
 import { createValhallaEngine } from "../../src/adapters/valhalla.js";
 import { buildServer } from "../../src/app.js";
-import { JOB_HANDLERS, PERIODIC_TASKS, startBackgroundWork } from "../../src/backgroundWork.js";
+import { PERIODIC_TASKS, startBackgroundWork } from "../../src/backgroundWork.js";
 import { createDatabase } from "../../src/platform/database.js";
-import { runDueJobs } from "../../src/platform/jobs.js";
 import { createApiClient } from "./apiClient.js";
 import { createAdjustableClock, createFrozenClock } from "./clock.js";
 import { createMailInbox, createSmsInbox } from "./inboxes.js";
+import { runDueJobs } from "./jobFixtures.js";
 import { createLocalConfig } from "./localConfig.js";
 import { createTemporaryDatabase, dropDatabase } from "./localDatabase.js";
 import { createLoopbackWebhookClient } from "./webhookClient.js";
@@ -51,6 +51,6 @@ export async function startTestServer({ isRealTime = false, environment = {}, ad
     if (!environment.DATABASE_URL) await dropDatabase(databaseUrl);
   }
 
-  const runJobs = () => runDueJobs(dependencies, JOB_HANDLERS);
+  const runJobs = () => runDueJobs(dependencies);
   return { ...dependencies, server, url, api: createApiClient(url), advanceClock, runJobs, close };
 }
