@@ -1,23 +1,35 @@
-async function readBody(response) {
-  if (response.status === 204) return null;
-  const isJson = response.headers.get("content-type")?.startsWith("application/json");
-  return isJson ? response.json() : Buffer.from(await response.arrayBuffer());
+import { sendRawRequest } from "./rawRequest.js";
+
+/** Returns `{headers, body}` for a `value` that is undefined, a FormData or a JSON value. */
+async function encodeBody(value) {
+  if (value === undefined) return {};
+  if (value instanceof FormData) {
+    const multipart = new Response(value);
+    const body = Buffer.from(await multipart.arrayBuffer());
+    return { headers: Object.fromEntries(multipart.headers), body };
+  }
+  return { headers: { "content-type": "application/json" }, body: JSON.stringify(value) };
+}
+
+function decodeBody({ status, headers, body }) {
+  if (status === 204) return null;
+  return headers["content-type"]?.startsWith("application/json") ? JSON.parse(body) : body;
 }
 
 /** Returns a client whose `get`, `post`, `put` and `delete` resolve to `{status, headers, body}`. */
 export function createApiClient(baseUrl, defaultHeaders = {}) {
   async function sendRequest(method, path, body, headers) {
-    const isJson = body !== undefined && !(body instanceof FormData);
-    const response = await fetch(`${baseUrl}${path}`, {
+    const content = await encodeBody(body);
+    const response = await sendRawRequest(`${baseUrl}${path}`, {
       method,
-      headers: {
-        ...(isJson && { "content-type": "application/json" }),
-        ...defaultHeaders,
-        ...headers,
-      },
-      body: isJson ? JSON.stringify(body) : body,
+      headers: { ...content.headers, ...defaultHeaders, ...headers },
+      body: content.body,
     });
-    return { status: response.status, headers: response.headers, body: await readBody(response) };
+    return {
+      status: response.status,
+      headers: new Headers(response.headers),
+      body: decodeBody(response),
+    };
   }
 
   return {

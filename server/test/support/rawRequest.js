@@ -1,6 +1,6 @@
 import { once } from "node:events";
 import { request as createRequest } from "node:http";
-import { json } from "node:stream/consumers";
+import { buffer, json } from "node:stream/consumers";
 
 const RESPONSE_TIMEOUT_MS = 20_000;
 
@@ -13,4 +13,16 @@ export function startRequest(url, method, headers) {
     body: await json(message),
   }));
   return { request, response };
+}
+
+/**
+ * Sends `body` (text or bytes) unchanged, and returns `{status, headers, body}` with the body as
+ * bytes. It uses node:http, which takes a fraction of the CPU time of fetch.
+ */
+export async function sendRawRequest(url, { method, headers, body = "" }) {
+  const options = { method, headers: { "content-length": Buffer.byteLength(body), ...headers } };
+  const message = await new Promise((resolve, reject) => {
+    createRequest(url, options, resolve).on("error", reject).end(body);
+  });
+  return { status: message.statusCode, headers: message.headers, body: await buffer(message) };
 }
