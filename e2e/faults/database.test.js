@@ -16,7 +16,7 @@ import {
 } from "../support/clusterFixtures.js";
 import { setUpCluster } from "../support/setUpCluster.js";
 
-const cluster = await setUpCluster({ hasDatabaseProxy: true });
+const cluster = await setUpCluster({ processCount: 1, hasDatabaseProxy: true });
 
 /** Resolves to a subscribed socket, or to null if the server closes it. */
 async function attemptSubscription(courier) {

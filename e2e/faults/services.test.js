@@ -10,6 +10,7 @@ import {
   generatePhoneNumber,
 } from "@kolikry/server/test/support/courierFixtures.js";
 import { acceptCurrentOffer } from "@kolikry/server/test/support/deliveryFixtures.js";
+import { skipJobBackoff } from "@kolikry/server/test/support/jobFixtures.js";
 import { reviewApplication } from "@kolikry/server/test/support/operationsFixtures.js";
 import { KALOUM } from "@kolikry/server/test/support/places.js";
 import { createReviewer } from "@kolikry/server/test/support/reviewerFixtures.js";
@@ -19,7 +20,7 @@ import sql from "sql-template-tag";
 import { countSms, offerDelivery } from "../support/clusterFixtures.js";
 import { setUpCluster } from "../support/setUpCluster.js";
 
-const cluster = await setUpCluster();
+const cluster = await setUpCluster({ processCount: 1 });
 const { database, smsGateway, smtpServer, webhookReceiver } = cluster;
 const api = createApiClient(cluster.url);
 
@@ -49,6 +50,7 @@ test("a verdict given while the SMS gateway is down is sent once it is back", as
   await waitForFailedAttempt("send_verdict_sms");
 
   await smsGateway.proxy.start();
+  await skipJobBackoff(cluster);
 
   assert.equal(await waitUntil(() => countSms(cluster, courier.phone)), 1);
 });
@@ -60,6 +62,7 @@ test("a mail queued while the SMTP server is down is sent once it is back", asyn
   await waitForFailedAttempt("send_password_mail");
 
   await smtpServer.proxy.start();
+  await skipJobBackoff(cluster);
 
   const mail = await waitUntil(() => smtpServer.messages.find(({ to }) => to === email));
   assert.match(mail.text, /set-password/);
@@ -73,6 +76,7 @@ test("a webhook queued while its receiver is down is sent once it is back", asyn
   await waitForFailedAttempt("send_webhook");
 
   await webhookReceiver.proxy.start();
+  await skipJobBackoff(cluster);
 
   const event = await waitUntil(() => webhookReceiver.events[0]);
   assert.equal(event.type, "delivery.accepted");

@@ -69,6 +69,11 @@ export async function cancelAsCourier({ model, courier }) {
   return response;
 }
 
+/** `cancelAsCourier` rarely finds a delivery in state picked_up, so that case has its own weight. */
+export function cancelAfterPickup(context) {
+  return context.courier.lastDelivery?.state === "picked_up" ? cancelAsCourier(context) : null;
+}
+
 export async function requestWithdrawal({ model, courier, remainderGnf }) {
   const { balanceGnf, openWithdrawal } = (await courier.api.get("/wallet")).body;
   if (openWithdrawal) courier.lastWithdrawal = openWithdrawal;

@@ -39,6 +39,7 @@ const WEIGHTS_PER_COURIER = {
   sendNextStep: 300,
   sendRandomStep: 20,
   cancelAsCourier: 15,
+  cancelAfterPickup: 50,
   cancelAsMerchant: 25,
   cancelOfferedDelivery: 10,
   cancelActiveDelivery: 15,
