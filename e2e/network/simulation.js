@@ -7,7 +7,7 @@ import {
 import { createRandom } from "@kolikry/server/test/support/random.js";
 import { startFaultProxy } from "./faultProxy.js";
 import { createSimulatedCourier } from "./simulatedCourier.js";
-import { startVirtualTime, waitFor } from "./virtualTime.js";
+import { installVirtualTime, waitFor } from "./virtualTime.js";
 
 const COURIER_COUNT = 4;
 const MAX_SEED = 2 ** 31 - 1;
@@ -90,11 +90,13 @@ export async function runSimulation({ server, seed, deliveryCount }) {
   const eventCounts = {};
   const countEvent = (name) => (eventCounts[name] = (eventCounts[name] ?? 0) + 1);
   const phones = [];
-  const stopVirtualTime = startVirtualTime(server);
+  const { startClocks, restoreRealTime } = installVirtualTime(server);
   try {
     for (let index = 0; index < COURIER_COUNT; index += 1) {
       phones.push(await startPhone({ server, pickSeed, countEvent }));
     }
+    // After the sign-ins, which are not retried and so must not time out on a slow machine.
+    startClocks();
     phones.forEach(({ proxy }) => (proxy.faultRate = FAULT_RATE));
     const postedIds = await runShift({ server, phones, deliveryCount });
     phones.forEach(({ proxy }) => (proxy.faultRate = 0));
@@ -103,6 +105,6 @@ export async function runSimulation({ server, seed, deliveryCount }) {
   } finally {
     await Promise.all(phones.map(({ courier }) => courier.killApp()));
     phones.forEach(({ proxy }) => proxy.close());
-    await stopVirtualTime();
+    await restoreRealTime();
   }
 }

@@ -11,13 +11,14 @@ export function waitFor(durationMs) {
 }
 
 /**
- * Advances this process's timers and the clock of `server` together, faster than real time, so the
- * app runs with its real timeouts. A slow server slows both clocks. Returns the stop function.
+ * Freezes this process's timers. After `startClocks`, they advance with the clock of `server`, faster
+ * than real time, so the app runs with its real timeouts. A slow server slows both clocks.
  */
-export function startVirtualTime(server) {
+export function installVirtualTime(server) {
   const toFake = ["setTimeout", "clearTimeout", "Date"];
   const clock = FakeTimers.install({ now: Date.now(), toFake, shouldClearNativeTimers: true });
-  let isRunning = true;
+  let isRunning = false;
+  let loopCompletion = null;
 
   async function advanceClocks() {
     while (isRunning) {
@@ -27,10 +28,16 @@ export function startVirtualTime(server) {
     }
   }
 
-  const loop = advanceClocks();
-  return async function stopVirtualTime() {
+  function startClocks() {
+    isRunning = true;
+    loopCompletion = advanceClocks();
+  }
+
+  async function restoreRealTime() {
     isRunning = false;
-    await loop;
+    await loopCompletion;
     clock.uninstall();
-  };
+  }
+
+  return { startClocks, restoreRealTime };
 }
