@@ -1,4 +1,5 @@
 import sql from "sql-template-tag";
+import { createBatchedLookup } from "../platform/batchedLookup.js";
 import { insertRow, updateRow } from "../platform/rows.js";
 
 /** Serializes the verifications of `phone` and returns its current code, or null. */
@@ -38,11 +39,11 @@ export function replaceSession(client, { courierId, tokenHash, now }) {
     ON CONFLICT (courier_id) DO UPDATE SET token_hash = ${tokenHash}, last_used_at = ${now}`);
 }
 
-export function findSession(client, tokenHash) {
-  return client.queryRow(
-    sql`SELECT courier_id, last_used_at FROM courier_sessions WHERE token_hash = ${tokenHash}`,
-  );
-}
+export const findSession = createBatchedLookup(
+  sql`bytea`,
+  (tokenHash) => sql`
+    SELECT courier_id, last_used_at FROM courier_sessions WHERE token_hash = ${tokenHash}`,
+);
 
 export function touchSession(client, tokenHash, now) {
   return client.executeStatement(sql`
