@@ -2,20 +2,18 @@
 // `getRefusal` returns the error code for one locked withdrawal, or null. `applyChange` takes the rest.
 import { isClaimedBy } from "@kolikry/domain";
 import { auditBatchAction } from "../audit/service.js";
-import { publishEvents } from "../platform/events.js";
-import { recordTransaction } from "../wallet/ledger.js";
+import { publishWalletEvents, recordTransactions } from "../wallet/ledger.js";
 import { updateWithdrawals } from "./queries.js";
 
-function publishWalletEvents(transaction, withdrawals) {
-  const events = withdrawals.map(({ courierId }) => ({ type: "wallet", courierId }));
-  return publishEvents(transaction, events);
-}
-
-async function reverseWithdrawals(transaction, withdrawals, createdAt) {
-  for (const { id: withdrawalId, courierId, amountGnf } of withdrawals) {
-    const reversal = { courierId, type: "reversal", amountGnf, withdrawalId, createdAt };
-    await recordTransaction(transaction, reversal);
-  }
+function reverseWithdrawals(transaction, withdrawals, createdAt) {
+  const reversals = withdrawals.map(({ id, courierId, amountGnf }) => ({
+    courierId,
+    type: "reversal",
+    amountGnf,
+    withdrawalId: id,
+    createdAt,
+  }));
+  return recordTransactions(transaction, reversals);
 }
 
 export const CLAIM_TRANSITION = {

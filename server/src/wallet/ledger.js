@@ -1,12 +1,21 @@
-import { publishEvent } from "../platform/events.js";
-import { addToWallet, insertTransaction } from "./queries.js";
+import { publishEvents } from "../platform/events.js";
+import { appendToLedger } from "./queries.js";
+
+/** Sends the wallet to the courier of each of `records`, when `transaction` commits. */
+export function publishWalletEvents(transaction, records) {
+  const events = records.map(({ courierId }) => ({ type: "wallet", courierId }));
+  return publishEvents(transaction, events);
+}
 
 /**
- * Appends `entry` ({courierId, type, amountGnf, deliveryId or withdrawalId, createdAt}) to the ledger
- * and applies it to the wallet. Nothing else changes a balance. The caller has locked the courier.
+ * Appends `entries` ({courierId, type, amountGnf, deliveryId or withdrawalId, createdAt}) to the ledger
+ * and applies them to the wallets. Nothing else changes a balance. The caller has locked the couriers.
  */
-export async function recordTransaction(transaction, entry) {
-  await insertTransaction(transaction, entry);
-  await addToWallet(transaction, entry);
-  await publishEvent(transaction, { type: "wallet", courierId: entry.courierId });
+export async function recordTransactions(transaction, entries) {
+  await appendToLedger(transaction, entries);
+  await publishWalletEvents(transaction, entries);
+}
+
+export function recordTransaction(transaction, entry) {
+  return recordTransactions(transaction, [entry]);
 }

@@ -1,7 +1,6 @@
 import sql from "sql-template-tag";
 import { createDateRangeCondition } from "../platform/dateRanges.js";
 import { queryPage } from "../platform/pagination.js";
-import { insertRow } from "../platform/rows.js";
 import { selectOpenWithdrawal } from "../withdrawals/queries.js";
 
 export function insertWalletIfMissing(client, courierId) {
@@ -13,18 +12,32 @@ export function findWallet(client, courierId) {
   return client.queryRow(sql`SELECT * FROM wallets WHERE courier_id = ${courierId}`);
 }
 
-export function insertTransaction(client, values) {
-  return insertRow(client, "transactions", values);
+/** Sums the transactions of the table `source` by courier. */
+function selectLedgerTotals(source) {
+  return sql`
+    SELECT courier_id, sum(amount_gnf) AS amount_gnf,
+      coalesce(sum(amount_gnf) FILTER (WHERE type = 'earning'), 0) AS earned_gnf,
+      count(*) FILTER (WHERE type = 'earning') AS earning_count
+    FROM ${source} GROUP BY courier_id`;
 }
 
-export function addToWallet(client, { courierId, type, amountGnf }) {
-  const isEarning = type === "earning";
+/** Inserts `entries` as transactions, and adds them to their couriers' wallets. */
+export function appendToLedger(client, entries) {
   return client.executeStatement(sql`
+    WITH inserted AS (
+      INSERT INTO transactions (courier_id, type, amount_gnf, delivery_id, withdrawal_id, created_at)
+      SELECT * FROM json_to_recordset(${JSON.stringify(entries)}) AS (
+        "courierId" uuid, type text, "amountGnf" bigint, "deliveryId" uuid, "withdrawalId" uuid,
+        "createdAt" timestamptz)
+      RETURNING *
+    )
     UPDATE wallets SET
-      balance_gnf = balance_gnf + ${amountGnf},
-      total_earned_gnf = total_earned_gnf + ${isEarning ? amountGnf : 0},
-      completed_count = completed_count + ${isEarning ? 1 : 0}
-    WHERE courier_id = ${courierId}`);
+      balance_gnf = balance_gnf + amount_gnf,
+      total_earned_gnf = total_earned_gnf + earned_gnf,
+      completed_count = completed_count + earning_count
+    FROM (${selectLedgerTotals(sql`inserted`)}) AS ledger
+    WHERE wallets.courier_id = ledger.courier_id
+      AND wallets.courier_id = ANY(${entries.map(({ courierId }) => courierId)})`);
 }
 
 export function listTransactions(client, courierId, { cursor, limit }) {
@@ -69,12 +82,7 @@ export async function findWalletSummary(client, courierId, dateRange) {
 export function listInconsistentWallets(client) {
   return client.queryRows(sql`
     SELECT courier_id, balance_gnf, coalesce(ledger.amount_gnf, 0) AS ledger_balance_gnf
-    FROM wallets LEFT JOIN (
-      SELECT courier_id, sum(amount_gnf) AS amount_gnf,
-        sum(amount_gnf) FILTER (WHERE type = 'earning') AS earned_gnf,
-        count(*) FILTER (WHERE type = 'earning') AS earning_count
-      FROM transactions GROUP BY courier_id
-    ) AS ledger USING (courier_id)
+    FROM wallets LEFT JOIN (${selectLedgerTotals(sql`transactions`)}) AS ledger USING (courier_id)
     WHERE balance_gnf <> coalesce(ledger.amount_gnf, 0)
       OR total_earned_gnf <> coalesce(earned_gnf, 0)
       OR completed_count <> coalesce(earning_count, 0)`);
