@@ -1,12 +1,13 @@
 import { APPLICATION_ALERT_DELAY_MS, WITHDRAWAL_ALERT_DELAY_MS } from "@kolikry/domain";
 import sql from "sql-template-tag";
 import { createStalledCondition } from "../deliveryAdmin/conditions.js";
+import { acquireAdvisoryLock } from "../platform/advisoryLocks.js";
 import { subtractDuration } from "../platform/clock.js";
 import { IS_OPEN_WITHDRAWAL } from "../withdrawals/queries.js";
 
 /** Serializes scans across processes, so that simultaneous alerts stay in one mail. */
-export async function lockAlerts(transaction) {
-  await transaction.executeStatement(sql`SELECT pg_advisory_xact_lock(hashtext('alerts'))`);
+export function lockAlerts(transaction) {
+  return acquireAdvisoryLock(transaction, "alerts");
 }
 
 /** Records the alerts that hold at `now` and returns the new ones as `{kind, subjectId, startedAt}`. */

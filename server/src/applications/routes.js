@@ -1,6 +1,7 @@
 import { DOCUMENT_KINDS, MOMO_OPERATORS } from "@kolikry/domain";
 import { REASON_SCHEMA } from "../platform/freeText.js";
 import {
+  allowNull,
   createEnumSchema,
   createObjectSchema,
   createPageQuerySchema,
@@ -13,7 +14,7 @@ const REFUSED_DOCUMENTS_SCHEMA = {
   type: "array",
   items: createObjectSchema(
     { kind: createEnumSchema(DOCUMENT_KINDS) },
-    { note: { ...REASON_SCHEMA, nullable: true } },
+    { note: allowNull(REASON_SCHEMA) },
   ),
   maxItems: DOCUMENT_KINDS.length,
   default: [],

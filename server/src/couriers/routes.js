@@ -1,11 +1,16 @@
 import { APPLICATION_FIELDS, LOCALES } from "@kolikry/domain";
-import { createEnumSchema, createObjectSchema, createTextSchema } from "../platform/schemas.js";
+import {
+  allowNull,
+  createEnumSchema,
+  createObjectSchema,
+  createTextSchema,
+} from "../platform/schemas.js";
 import { deleteAccount } from "./deletion.js";
 import { getCourier, saveProfile, submitApplication } from "./service.js";
 
 // The rules of each field are in parseApplicationFields, which the app's form also uses.
 const MAX_FIELD_INPUT_LENGTH = 500;
-const FIELD_SCHEMA = { ...createTextSchema(MAX_FIELD_INPUT_LENGTH), nullable: true };
+const FIELD_SCHEMA = allowNull(createTextSchema(MAX_FIELD_INPUT_LENGTH));
 
 const PROFILE_SCHEMA = createObjectSchema(
   {},

@@ -1,5 +1,6 @@
 import { DELIVERY_VIEWS, STORED_DELIVERY_FLAGS } from "@kolikry/domain";
 import {
+  allowNull,
   createEnumSchema,
   createObjectSchema,
   createPageQuerySchema,
@@ -22,7 +23,7 @@ const LIST_SCHEMA = {
 };
 const CANCELLATION_SCHEMA = {
   ...ID_ROUTE_SCHEMA,
-  body: createObjectSchema({ expectedCourierId: { ...UUID_SCHEMA, nullable: true } }),
+  body: createObjectSchema({ expectedCourierId: allowNull(UUID_SCHEMA) }),
 };
 const FLAG_SCHEMA = {
   ...ID_ROUTE_SCHEMA,

@@ -2,6 +2,10 @@ import sql from "sql-template-tag";
 import { IS_ACTIVE_DELIVERY, IS_UNASSIGNED_DELIVERY } from "../deliveries/queries.js";
 import { IS_OPEN_WITHDRAWAL } from "../withdrawals/queries.js";
 
+export function pingDatabase(client) {
+  return client.executeStatement(sql`SELECT 1`);
+}
+
 export function countWorkload(client) {
   return client.queryRow(sql`
     SELECT

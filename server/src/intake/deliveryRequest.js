@@ -9,6 +9,7 @@ import {
 import { parsePhoneNumberFromString } from "libphonenumber-js/max";
 import { assertNoFieldErrors } from "../platform/errors.js";
 import {
+  allowNull,
   createObjectSchema,
   createTextSchema,
   LATITUDE_SCHEMA,
@@ -32,9 +33,9 @@ export const DELIVERY_REQUEST_SCHEMA = createObjectSchema(
     dropAddress: createTextSchema(MAX_ADDRESS_LENGTH),
   },
   {
-    orderReference: { ...createTextSchema(MAX_REFERENCE_LENGTH), nullable: true },
-    customerName: { ...createTextSchema(MAX_NAME_LENGTH), nullable: true },
-    parcelDescription: { ...createTextSchema(MAX_PARCEL_DESCRIPTION_LENGTH), nullable: true },
+    orderReference: allowNull(createTextSchema(MAX_REFERENCE_LENGTH)),
+    customerName: allowNull(createTextSchema(MAX_NAME_LENGTH)),
+    parcelDescription: allowNull(createTextSchema(MAX_PARCEL_DESCRIPTION_LENGTH)),
   },
 );
 

@@ -1,13 +1,14 @@
 import { DELIVERY_STATES, DELIVERY_STEPS, PROBLEM_REASONS, VEHICLE_TYPES } from "@kolikry/domain";
-import { createEnumSchema, createObjectSchema, UUID_SCHEMA } from "../platform/schemas.js";
+import {
+  allowNull,
+  createEnumSchema,
+  createObjectSchema,
+  UUID_SCHEMA,
+} from "../platform/schemas.js";
 import { DELIVERY_REQUEST_SCHEMA } from "./deliveryRequest.js";
 
 const TEXT_SCHEMA = { type: "string" };
 const TIMESTAMP_SCHEMA = { type: "string", format: "date-time" };
-
-function allowNull(schema) {
-  return { ...schema, nullable: true };
-}
 
 const STATE_PROPERTIES = {
   id: UUID_SCHEMA,
@@ -39,7 +40,7 @@ const DELIVERY_SCHEMA = createObjectSchema({
   tripPolyline: { type: "string", description: "That trip as an encoded polyline of precision 5" },
   earningGnf: { type: "integer", description: "The courier's earning in Guinean francs" },
   courierId: allowNull(UUID_SCHEMA),
-  courier: allowNull({ ...COURIER_SCHEMA, description: "Null unless the delivery is under way" }),
+  courier: allowNull({ ...COURIER_SCHEMA, description: "Null unless the delivery is active" }),
   createdAt: TIMESTAMP_SCHEMA,
   acceptedAt: allowNull(TIMESTAMP_SCHEMA),
   arrivedAt: allowNull(TIMESTAMP_SCHEMA),

@@ -2,6 +2,7 @@
 // `{scope, filter, maxCount, windowMs, code?}`, and counts the rows whose columns equal `filter`.
 import { SECOND_MS } from "@kolikry/domain";
 import sql, { join } from "sql-template-tag";
+import { acquireAdvisoryLock } from "./advisoryLocks.js";
 import { subtractDuration } from "./clock.js";
 import { ApiError } from "./errors.js";
 import { toIdentifier } from "./rows.js";
@@ -27,7 +28,7 @@ function createRateLimitError({ scope, maxCount, windowMs, retryAfterMs, code = 
 /** Throws unless one more row of `tableName`, which the caller then inserts, fits all `limits`. */
 export async function enforceRateLimits({ clock }, transaction, tableName, limits) {
   // Serializes requests across processes, so that parallel ones cannot exceed a limit.
-  await transaction.executeStatement(sql`SELECT pg_advisory_xact_lock(hashtext(${tableName}))`);
+  await acquireAdvisoryLock(transaction, tableName);
   const now = clock.now();
   const results = [];
   for (const limit of limits) {

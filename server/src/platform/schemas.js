@@ -16,6 +16,10 @@ export function createEnumSchema(values) {
   return { type: "string", enum: values };
 }
 
+export function allowNull(schema) {
+  return { ...schema, nullable: true };
+}
+
 /** Returns an object schema. Validation removes the properties that it does not list. */
 export function createObjectSchema(requiredProperties, optionalProperties = {}) {
   return {

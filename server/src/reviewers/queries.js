@@ -1,4 +1,5 @@
 import sql from "sql-template-tag";
+import { acquireAdvisoryLock } from "../platform/advisoryLocks.js";
 import { queryPage } from "../platform/pagination.js";
 import { insertRow, updateRow } from "../platform/rows.js";
 
@@ -37,8 +38,8 @@ export function lockReviewer(transaction, reviewerId) {
 }
 
 /** Serializes changes of role and status, so that parallel ones cannot remove every administrator. */
-export async function lockTeam(transaction) {
-  await transaction.executeStatement(sql`SELECT pg_advisory_xact_lock(hashtext('team'))`);
+export function lockTeam(transaction) {
+  return acquireAdvisoryLock(transaction, "team");
 }
 
 export function findActiveAdministrator(client) {

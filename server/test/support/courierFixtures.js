@@ -1,6 +1,6 @@
 // Each fixture takes the result of `startTestServer` as its first argument.
 import { randomInt } from "node:crypto";
-import { addDays, DOCUMENT_KINDS, toConakryDate } from "@kolikry/domain";
+import { addDays, DOCUMENT_KINDS, toConakryDate, VERIFIED_STATUSES } from "@kolikry/domain";
 import sharp from "sharp";
 import { startSession } from "../../src/auth/sessions.js";
 import { lockOrInsertCourier, updateCourier } from "../../src/couriers/queries.js";
@@ -66,7 +66,7 @@ export function uploadDocument(courier, kind, file = SAMPLE_JPEG) {
 }
 
 async function insertApplication(transaction, courierId, application, now) {
-  const isApproved = ["approved", "suspended"].includes(application.status);
+  const isApproved = VERIFIED_STATUSES.includes(application.status);
   await updateCourier(transaction, courierId, {
     submittedAt: now,
     reviewedAt: application.status === "pending" ? null : now,
