@@ -75,10 +75,10 @@ describe("PUT /courier", () => {
     assertFields(profile, { plate: null, fullName: null });
   });
 
-  it("names every invalid field and saves none of the valid ones", async () => {
-    const courier = await createDraftCourier();
+  it("names every invalid field", async () => {
+    const { api } = await createDraftCourier();
 
-    const { body } = await courier.api.put("/courier", {
+    const { body } = await api.put("/courier", {
       fullName: "Sékou Touré",
       vehicleType: "truck",
       plate: "A".repeat(21),
@@ -92,6 +92,14 @@ describe("PUT /courier", () => {
       licenceExpiry: "invalid",
       momoNumber: "invalid_phone",
     });
+  });
+
+  it("saves no field of a request that has an invalid one", async () => {
+    const courier = await createDraftCourier();
+    const input = { fullName: "Sékou Touré", vehicleType: "truck" };
+
+    await expectRefusal(courier.api.put("/courier", input), "validation_failed");
+
     assertFields(await getProfile(courier), { fullName: null });
   });
 

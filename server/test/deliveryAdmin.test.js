@@ -204,7 +204,16 @@ describe("marking as delivered", () => {
     assertFields(await getWallet(courier), { balanceGnf: delivery.earningGnf, completedCount: 1 });
   });
 
-  it("can follow a reviewer's cancellation, and both are audited", async () => {
+  it("credits the earning after a reviewer's cancellation", async () => {
+    const { courier, delivery } = await startDelivery(testServer);
+    await cancelDeliveryAsReviewer(testServer, delivery.id);
+
+    await expectSuccess(postAction(delivery, "deliver"));
+
+    assertFields(await getWallet(courier), { balanceGnf: delivery.earningGnf, completedCount: 1 });
+  });
+
+  it("is audited, like the cancellation that it replaces", async () => {
     const { delivery } = await startDelivery(testServer);
     await cancelDeliveryAsReviewer(testServer, delivery.id);
 

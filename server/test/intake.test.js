@@ -180,10 +180,14 @@ describe("POST /merchant/deliveries/:id/cancel", () => {
     assert.equal((await getOffer(courier)).delivery.id, nextDelivery.id);
   });
 
-  it("is refused after acceptance, and flags the delivery for operations", async () => {
+  it("is refused after acceptance", async () => {
+    await expectRefusal(postCancellation(await startDelivery(testServer)), "delivery_accepted");
+  });
+
+  it("flags an accepted delivery for operations", async () => {
     const order = await startDelivery(testServer);
 
-    await expectRefusal(postCancellation(order), "delivery_accepted");
+    await postCancellation(order);
 
     const delivery = await findDelivery(testServer.database, order.delivery.id);
     assertFields(delivery, { state: "accepted", flags: ["cancellation_refused"] });

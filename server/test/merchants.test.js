@@ -52,14 +52,21 @@ describe("an API key", () => {
     assert.deepEqual(items, [{ id: key.id, createdAt: now, lastUsedAt: now, revokedAt: null }]);
   });
 
-  it("is refused once revoked, while the merchant's other key works", async () => {
+  it("is refused once revoked", async () => {
     const { api, keysPath, key } = await createIntegration();
-    const otherKey = await expectSuccess(api.post(keysPath));
 
     await expectSuccess(api.delete(`${keysPath}/${key.id}`));
 
     await expectRefusal(postDeliveryWithKey(key), "unauthorized");
-    await expectSuccess(postDeliveryWithKey(otherKey));
+  });
+
+  it("stays valid when the merchant's other key is revoked", async () => {
+    const { api, keysPath, key } = await createIntegration();
+    const otherKey = await expectSuccess(api.post(keysPath));
+
+    await expectSuccess(api.delete(`${keysPath}/${otherKey.id}`));
+
+    await expectSuccess(postDeliveryWithKey(key));
   });
 
   it("cannot be revoked through another merchant", async () => {
@@ -112,7 +119,7 @@ describe("the OpenAPI document", () => {
     await assertMatchesDeliverySchema(await postDelivery(testServer, { customerName: null }));
   });
 
-  it("describes a delivery under way", async () => {
+  it("describes an active delivery", async () => {
     const { merchant, delivery } = await startDelivery(testServer, ["at_pickup"]);
 
     const { body } = await merchant.api.get(`/merchant/deliveries/${delivery.id}`);

@@ -129,12 +129,19 @@ describe("POST /position", () => {
 });
 
 describe("the position timeout", () => {
-  it("sets a courier offline after 2 minutes and erases their coordinates", async () => {
-    const courier = await createOnlineCourier(testServer, POSITION);
+  it("sets a courier offline after 2 minutes", async () => {
+    const courier = await createOnlineCourier(testServer);
 
     await testServer.advanceClock(2 * MINUTE_MS);
 
     assertFields(await getProfile(courier), { isOnline: false, offlineReason: "position_timeout" });
+  });
+
+  it("erases the courier's coordinates", async () => {
+    await createOnlineCourier(testServer, POSITION);
+
+    await testServer.advanceClock(2 * MINUTE_MS);
+
     assert.deepEqual(await searchForPosition(), []);
   });
 
