@@ -17,7 +17,7 @@ function drawCard(title, lines) {
     <text x="90" y="505" font-size="30" fill="#b91c1c" letter-spacing="10">SPÉCIMEN</text>`;
 }
 
-const DRAWERS = {
+const DRAW_FUNCTIONS_BY_KIND = {
   id_card: ({ fullName }) => drawCard("Pièce d’identité", [fullName, "Conakry"]),
   vehicle_doc: ({ fullName, licenceNumber, plate }) =>
     drawCard("Carte grise et permis", [fullName, licenceNumber, plate ?? "Vélo"]),
@@ -28,6 +28,6 @@ const DRAWERS = {
 /** Returns a JPEG that stands in for the document `kind` of `application`. */
 export function drawSpecimenDocument(kind, application) {
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="900" height="600" font-family="sans-serif">
-    ${DRAWERS[kind](application)}</svg>`;
+    ${DRAW_FUNCTIONS_BY_KIND[kind](application)}</svg>`;
   return sharp(Buffer.from(svg)).jpeg().toBuffer();
 }

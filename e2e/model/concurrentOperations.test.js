@@ -11,7 +11,7 @@ const TRAFFIC = { courierCount: 3, operationCount: 50 };
 const BATCHES_PER_ROUND = 10;
 const MIN_ROUND_COUNT = 4;
 const MAX_ROUND_COUNT = 40;
-// A run that never reaches these proves little. Their counts depend on timing as well as the seed.
+// The minimum state coverage of a run. The counts depend on timing as well as on SEED.
 const REQUIRED_STATES = [
   "declinedOffers",
   "timedOutOffers",

@@ -3,12 +3,12 @@ import http from "node:http";
 import net from "node:net";
 import { buffer } from "node:stream/consumers";
 import { SECOND_MS } from "@kolikry/domain";
-import { waitFor } from "./virtualTime.js";
+import { waitForDuration } from "./virtualTime.js";
 
 export const FAULT_TYPES = ["cut", "drop", "delay"];
 export const FAULT_TARGETS = ["request", "response", "socket"];
 
-// Twice the app's timeout, so that some requests reach the server after the app has given up.
+// Twice the app's timeout, so that some requests reach the server after they time out.
 const MAX_DELAY_MS = 20 * SECOND_MS;
 
 function formatRequestHead({ method, url, headers }) {
@@ -18,7 +18,7 @@ function formatRequestHead({ method, url, headers }) {
 
 /**
  * Starts a loopback proxy to `serverUrl`. With probability `proxy.faultRate`, each request,
- * response and WebSocket chunk is cut (connection reset), dropped (silence) or delayed.
+ * response and WebSocket chunk is cut (connection reset), dropped (no response) or delayed.
  */
 export async function startFaultProxy({ serverUrl, random, onFault }) {
   const { hostname, port } = new URL(serverUrl);
@@ -32,7 +32,7 @@ export async function startFaultProxy({ serverUrl, random, onFault }) {
     const type = random.pickItem(FAULT_TYPES);
     onFault(`${target} ${type}`);
     if (type !== "delay") return type;
-    await waitFor(random.pickInteger(0, MAX_DELAY_MS));
+    await waitForDuration(random.pickInteger(0, MAX_DELAY_MS));
     return null;
   }
 
@@ -55,12 +55,12 @@ export async function startFaultProxy({ serverUrl, random, onFault }) {
   }
 
   async function forwardChunks(source, destination) {
-    let isSilent = false;
+    let isDropping = false;
     for await (const chunk of source) {
-      const fault = isSilent ? "drop" : await injectFault("socket");
+      const fault = isDropping ? "drop" : await injectFault("socket");
       if (fault === "cut") break;
-      isSilent = fault === "drop";
-      if (!isSilent) destination.write(chunk);
+      isDropping = fault === "drop";
+      if (!isDropping) destination.write(chunk);
     }
   }
 
@@ -71,7 +71,7 @@ export async function startFaultProxy({ serverUrl, random, onFault }) {
       forwardChunks(clientSocket, serverSocket),
       forwardChunks(serverSocket, clientSocket),
     ];
-    // A connection error is just one more way for the socket to end.
+    // A connection error closes both sockets, as the end of either stream does.
     await Promise.race(directions).catch(() => {});
     clientSocket.destroy();
     serverSocket.destroy();

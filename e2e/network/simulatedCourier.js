@@ -4,7 +4,7 @@ import { selectActiveDelivery } from "@kolikry/mobile/services/deliveryState.js"
 import { isTransientError } from "@kolikry/mobile/services/errors.js";
 import { createFakeDevice, detachStorage } from "@kolikry/mobile/test/support/fakeDevice.js";
 import { WebSocket } from "ws";
-import { waitFor } from "./virtualTime.js";
+import { waitForDuration } from "./virtualTime.js";
 
 const MAX_REACTION_MS = 4 * SECOND_MS;
 const KILL_PROBABILITY = 0.08;
@@ -35,7 +35,7 @@ export function createSimulatedCourier({ apiUrl, phone, random, onKill }) {
     await services.account.verifyCode({ phone, code: await getCode() });
   }
 
-  /** Retries one form until it gets an answer. Each form has its own amount, to expose a double. */
+  /** Retries one form until it is answered. Each form has its own amount, to detect a duplicate. */
   async function submitWithdrawalForm() {
     withdrawalFormCount += 1;
     const amountGnf = MIN_WITHDRAWAL_GNF + withdrawalFormCount;
@@ -51,7 +51,7 @@ export function createSimulatedCourier({ apiUrl, phone, random, onKill }) {
         return;
       } catch (error) {
         if (!isTransientError(error) && error.code !== "withdrawal_unconfirmed") return;
-        await waitFor(MAX_REACTION_MS);
+        await waitForDuration(MAX_REACTION_MS);
       }
     }
   }
@@ -84,7 +84,7 @@ export function createSimulatedCourier({ apiUrl, phone, random, onKill }) {
 
   async function workUntil(isDone) {
     while (!isDone()) {
-      await waitFor(random.pickInteger(0, MAX_REACTION_MS));
+      await waitForDuration(random.pickInteger(0, MAX_REACTION_MS));
       await tapMainAction();
       if (random.pickFraction() < KILL_PROBABILITY) {
         onKill();

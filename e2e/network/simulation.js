@@ -7,7 +7,7 @@ import {
 import { createRandom } from "@kolikry/server/test/support/random.js";
 import { startFaultProxy } from "./faultProxy.js";
 import { createSimulatedCourier } from "./simulatedCourier.js";
-import { installVirtualTime, waitFor } from "./virtualTime.js";
+import { installVirtualTime, waitForDuration } from "./virtualTime.js";
 
 const COURIER_COUNT = 4;
 const MAX_SEED = 2 ** 31 - 1;
@@ -35,7 +35,7 @@ async function startPhone({ server, pickSeed, countEvent }) {
   return { proxy, courier, directApi };
 }
 
-/** Pays at once, so that the rule of one open withdrawal cannot hide a doubled request. */
+/** Pays at once, so that the rule of one open withdrawal cannot hide a duplicate request. */
 async function payOpenWithdrawal(reviewerApi, { directApi }) {
   const { openWithdrawal } = await expectSuccess(directApi.get("/wallet"));
   if (!openWithdrawal) return;
@@ -59,7 +59,7 @@ async function runShift({ server, phones, deliveryCount }) {
         postedIds.push((await server.callFixture("postDelivery", { merchant: { apiKey } })).id);
       }
       await Promise.all(phones.map((phone) => payOpenWithdrawal(reviewerApi, phone)));
-      await waitFor(OPERATIONS_INTERVAL_MS);
+      await waitForDuration(OPERATIONS_INTERVAL_MS);
     }
   }
 
@@ -100,7 +100,7 @@ export async function runSimulation({ server, seed, deliveryCount }) {
     phones.forEach(({ proxy }) => (proxy.faultRate = FAULT_RATE));
     const postedIds = await runShift({ server, phones, deliveryCount });
     phones.forEach(({ proxy }) => (proxy.faultRate = 0));
-    await waitFor(RECOVERY_MS);
+    await waitForDuration(RECOVERY_MS);
     return { postedIds, eventCounts, couriers: await Promise.all(phones.map(collectResult)) };
   } finally {
     await Promise.all(phones.map(({ courier }) => courier.killApp()));

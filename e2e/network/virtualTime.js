@@ -6,7 +6,7 @@ const REAL_STEP_MS = 20;
 const { setTimeout: setRealTimeout } = globalThis;
 
 /** Waits for `durationMs` of virtual time. */
-export function waitFor(durationMs) {
+export function waitForDuration(durationMs) {
   return new Promise((resolve) => setTimeout(resolve, durationMs));
 }
 

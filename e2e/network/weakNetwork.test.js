@@ -41,7 +41,7 @@ test("each delivery earns exactly once, for the courier who made it", () => {
   }
 });
 
-test("no withdrawal is doubled", () => {
+test("no withdrawal is duplicated", () => {
   for (const { withdrawals } of couriers) {
     const amounts = withdrawals.map(({ amountGnf }) => amountGnf);
     assert.deepEqual(amounts, [...new Set(amounts)]);

@@ -50,8 +50,8 @@ async function createClockFile() {
 }
 
 /**
- * Starts `processCount` server processes on one temporary database, with loopback stand-ins for the outside
- * services. The server's fixtures accept the result in place of a test server.
+ * Starts `processCount` server processes on one temporary database, with loopback stand-ins for the
+ * external services. The server's fixtures accept the result as their `testServer`.
  */
 export async function startCluster({
   processCount = 2,

@@ -42,7 +42,7 @@ async function waitForHealthStatus({ processes }, expectedStatus) {
   }
 }
 
-/** Makes the database unreachable for both processes while `callback` runs, and returns its result. */
+/** Makes the database unreachable for every process while `callback` runs, and returns its result. */
 export async function runDuringDatabaseOutage(cluster, callback) {
   await cluster.databaseProxy.stop();
   try {

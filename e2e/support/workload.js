@@ -41,7 +41,7 @@ export async function createWorkload(target, { courierCount }) {
     const api = createClient({ authorization: `Bearer ${token}` });
     // Operations act on what the courier last saw, so some of them act on stale data.
     const lastSeen = { lastOffer: null, lastDelivery: null, lastWithdrawal: null };
-    return { id, phone, api, ...lastSeen, timelyOfferIds: new Set() };
+    return { id, phone, api, ...lastSeen, unexpiredOfferIds: new Set() };
   }
 
   async function addReviewer() {

@@ -19,8 +19,8 @@ const REQUIRED_VARIABLES = [
 
 describe("loadConfig", () => {
   it("names every missing secret and address in one error", () => {
-    const problems = REQUIRED_VARIABLES.map((variable) => `  ${variable} is not set`);
-    const message = ["Invalid configuration (see .env.example):", ...problems].join("\n");
+    const errorLines = REQUIRED_VARIABLES.map((variable) => `  ${variable} is not set`);
+    const message = ["Invalid configuration (see .env.example):", ...errorLines].join("\n");
 
     assert.throws(() => loadConfig({}), { message });
   });

@@ -17,9 +17,10 @@ export function reportPosition({ courier, point }) {
 
 async function sendAcceptance({ model, clock, courier }, offer) {
   if (!offer) return null;
-  if (clock.now() < new Date(offer.expiresAt)) courier.timelyOfferIds.add(offer.id);
+  // A retry of an acceptance that was first sent before expiresAt may succeed after it.
+  if (clock.now() < new Date(offer.expiresAt)) courier.unexpiredOfferIds.add(offer.id);
   const response = await courier.api.post(`/offers/${offer.id}/accept`);
-  const isLateAcceptance = response.status === 200 && !courier.timelyOfferIds.has(offer.id);
+  const isLateAcceptance = response.status === 200 && !courier.unexpiredOfferIds.has(offer.id);
   assert(!isLateAcceptance, `Offer ${offer.id} was accepted after expiresAt ${offer.expiresAt}`);
   const { id, earningGnf } = offer.delivery;
   model.recordWrite(`delivery ${id} accepted by ${courier.id} for ${earningGnf}`, response);

@@ -27,7 +27,7 @@ export const OPERATIONS = {
   expireDeliveries: createClockOperation(UNASSIGNED_TIMEOUT_MS),
 };
 
-// Progress outweighs interruption, or few sequences would reach a settled withdrawal.
+// Operations that advance a delivery have the highest weights, so that sequences reach a settlement.
 const WEIGHTS_PER_COURIER = {
   createDelivery: 60,
   goOnline: 70,

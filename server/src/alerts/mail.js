@@ -12,7 +12,7 @@ const TIME_FORMAT = new Intl.DateTimeFormat("fr-FR", {
   timeZone: "Africa/Conakry",
 });
 
-// The most urgent first.
+// In descending order of urgency.
 const SECTIONS = [
   {
     kind: "problem_after_pickup",
@@ -48,7 +48,7 @@ function formatSection(config, { title, startLabel, pathPrefix }, alerts) {
   return [`${title} (${alerts.length})`, ...lines].join("\n");
 }
 
-/** Returns `{subject, text}`. A mailbox outlives an account, so the mail names no courier. */
+/** Returns `{subject, text}`. Account deletion cannot erase sent mail, so it holds IDs only. */
 export function formatAlertMail(config, alerts) {
   const sections = SECTIONS.flatMap((section) => {
     const sectionAlerts = alerts.filter(({ kind }) => kind === section.kind);

@@ -24,7 +24,7 @@ function assertReviewIsCurrent(courier, review) {
     staleFields.push("submittedAt");
   }
   if (staleFields.length === 0) return;
-  const message = `Courier ${courier.id} now has another ${staleFields.join(", ")}`;
+  const message = `The review has a stale ${staleFields.join(", ")} for courier ${courier.id}`;
   throw new ApiError("invalid_status", message);
 }
 
@@ -40,7 +40,8 @@ export async function reviewApplication(dependencies, reviewerId, courierId, rev
   const { database, clock } = dependencies;
   const { verdict, submittedAt, refusedDocuments } = review;
   if (Number.isNaN(Date.parse(submittedAt))) {
-    throw createValidationError({ submittedAt: "invalid" });
+    const message = "submittedAt must be an ISO 8601 timestamp";
+    throw createValidationError({ submittedAt: "invalid" }, message);
   }
   const isApproved = verdict === "approved";
   const rejectionReason = isApproved ? null : requireReason(review.reason);

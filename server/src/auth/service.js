@@ -16,6 +16,7 @@ import { getCourier } from "../couriers/service.js";
 import { subtractDuration } from "../platform/clock.js";
 import { ApiError } from "../platform/errors.js";
 import { hashWithSecret } from "../platform/keyedHash.js";
+import { MOBILE_NUMBER_REQUIREMENT } from "../platform/validation.js";
 import { endShift } from "../presence/transitions.js";
 import { sendSignInSms } from "../sms/service.js";
 import { insertWalletIfMissing } from "../wallet/queries.js";
@@ -36,7 +37,7 @@ function hashCode(config, phone, code) {
 
 export function requirePhoneNumber(input) {
   const phone = parsePhoneNumber(input);
-  if (!phone) throw new ApiError("invalid_phone", "phone must be a 9-digit Guinean mobile number");
+  if (!phone) throw new ApiError("invalid_phone", `phone ${MOBILE_NUMBER_REQUIREMENT}`);
   return phone;
 }
 
@@ -50,7 +51,7 @@ export async function requestCode(dependencies, { phone: input, locale = DEFAULT
     await enforceCodeRateLimits(dependencies, transaction, { phone, ipHash });
     return insertCode(transaction, { phone, ipHash, locale, createdAt: clock.now() });
   });
-  // The hash is stored after sending, so that an unsent code gives no free attempts.
+  // codeHash is stored after sending: a refused SMS counts towards no limit, so it allows no attempt.
   const activateCode = () =>
     updateCode(database, storedCode.id, { codeHash: hashCode(config, phone, code) });
   try {

@@ -10,7 +10,7 @@ import {
   VEHICLE_TYPES,
 } from "@kolikry/domain";
 import { ApiError, createValidationError, formatFieldErrors } from "../platform/errors.js";
-import { DATE_REQUIREMENT } from "../platform/validation.js";
+import { DATE_REQUIREMENT, MOBILE_NUMBER_REQUIREMENT } from "../platform/validation.js";
 
 const FIELD_REQUIREMENTS = {
   fullName: `must have at most ${MAX_NAME_LENGTH} characters`,
@@ -19,7 +19,7 @@ const FIELD_REQUIREMENTS = {
   licenceNumber: `must have at most ${MAX_LICENCE_NUMBER_LENGTH} characters`,
   licenceExpiry: DATE_REQUIREMENT,
   momoOperator: `must be one of ${MOMO_OPERATORS.join(", ")}`,
-  momoNumber: "must be a 9-digit Guinean mobile number",
+  momoNumber: MOBILE_NUMBER_REQUIREMENT,
 };
 
 /** Returns the normalized application fields of `input`, or throws validation_failed. */

@@ -58,7 +58,7 @@ export async function markFlagHandled(dependencies, reviewerId, deliveryId, { fl
   const { database, clock } = dependencies;
   await database.runTransaction(async (transaction) => {
     const delivery = await lockDelivery(transaction, deliveryId);
-    if (!delivery?.flags.includes(flag)) return; // A retry, or a colleague was first.
+    if (!delivery?.flags.includes(flag)) return; // A retry, or another reviewer handled `flag`.
     const flags = delivery.flags.filter((storedFlag) => storedFlag !== flag);
     await updateDelivery(transaction, deliveryId, { flags });
     await insertHandledFlag(transaction, { deliveryId, flag, reviewerId, handledAt: clock.now() });

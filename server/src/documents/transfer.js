@@ -35,7 +35,8 @@ export async function readUpload(request) {
   const parts = await readFormParts(request);
   const upload = { kind: parts.get("kind"), file: parts.get("file") };
   if (!DOCUMENT_KINDS.includes(upload.kind)) {
-    throw createValidationError({ kind: "invalid" }, `kind must be one of ${DOCUMENT_KINDS}`);
+    const message = `kind must be one of ${DOCUMENT_KINDS.join(", ")}`;
+    throw createValidationError({ kind: "invalid" }, message);
   }
   if (!Buffer.isBuffer(upload.file)) throw createValidationError({ file: "required" });
   return upload;

@@ -10,7 +10,7 @@ const GAUGES = {
   waitingQueryCount: ["kolikry_waiting_queries", "Queries that wait for a pooled connection"],
   onlineCourierCount: ["kolikry_online_couriers", "Couriers online"],
   unassignedDeliveryCount: ["kolikry_unassigned_deliveries", "Deliveries without a courier"],
-  activeDeliveryCount: ["kolikry_active_deliveries", "Deliveries under way"],
+  activeDeliveryCount: ["kolikry_active_deliveries", "Active deliveries"],
   openWithdrawalCount: ["kolikry_open_withdrawals", "Withdrawals not yet settled"],
   failedJobCount: ["kolikry_failed_jobs", "Queued jobs whose last attempt failed"],
 };

@@ -41,10 +41,11 @@ export function acceptOffer(dependencies, courierId, offerId) {
     const delivery = await lockDelivery(transaction, offer.deliveryId);
     if (offer.result === "accepted") return serializeCourierDelivery(delivery);
     if (!UNASSIGNED_DELIVERY_STATES.includes(delivery.state)) {
-      throw new ApiError("offer_taken", `Delivery ${delivery.id} is no longer available`);
+      throw new ApiError("offer_taken", `Delivery ${delivery.id} is in state ${delivery.state}`);
     }
-    const isInTime = dependencies.clock.now() < offer.expiresAt;
-    const isAccepted = isInTime && (await endOffer(dependencies, transaction, offer, "accepted"));
+    const isBeforeExpiry = dependencies.clock.now() < offer.expiresAt;
+    const isAccepted =
+      isBeforeExpiry && (await endOffer(dependencies, transaction, offer, "accepted"));
     if (!isAccepted) throw new ApiError("offer_expired", `Offer ${offerId} has ended`);
     return serializeCourierDelivery(
       await assignDelivery(dependencies, transaction, offer, courier),

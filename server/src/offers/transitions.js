@@ -9,8 +9,9 @@ export async function endOffer({ clock, dispatcher }, transaction, offer, result
   const wasPending = await setOfferResult(transaction, offer.id, { result, now: clock.now() });
   if (!wasPending) return false;
   await publishEvent(transaction, { type: "offer", courierId: offer.courierId });
-  if (result !== "accepted")
+  if (result !== "accepted") {
     transaction.onCommit(() => dispatcher.scheduleCourier(offer.courierId));
+  }
   return true;
 }
 

@@ -16,7 +16,7 @@ function parseCount(text) {
   throw new Error(`must be a positive integer of at most 9 digits, got "${text}"`);
 }
 
-// The job runner keeps one pooled connection to itself.
+// The job runner reserves one pooled connection.
 function parsePoolSize(text) {
   if (text === "1") throw new Error(`must be at least 2, got "${text}"`);
   return parseCount(text);
@@ -84,10 +84,10 @@ const SETTINGS = {
   alertEmail: { variable: "ALERT_EMAIL" },
 };
 
-/** Reads the settings `names` from `environment`. Throws one error that lists every problem. */
+/** Reads the settings `names` from `environment`. Throws one error that lists each invalid one. */
 export function loadConfig(environment, names = Object.keys(SETTINGS)) {
   const config = {};
-  const problems = [];
+  const errorMessages = [];
   for (const name of names) {
     const { variable, parse = String, defaultValue } = SETTINGS[name];
     const text = environment[variable]?.trim();
@@ -95,11 +95,11 @@ export function loadConfig(environment, names = Object.keys(SETTINGS)) {
       if (!text && defaultValue === undefined) throw new Error("is not set");
       config[name] = text ? parse(text) : defaultValue;
     } catch (error) {
-      problems.push(`  ${variable} ${error.message}`);
+      errorMessages.push(`  ${variable} ${error.message}`);
     }
   }
-  if (problems.length > 0) {
-    throw new Error(["Invalid configuration (see .env.example):", ...problems].join("\n"));
+  if (errorMessages.length > 0) {
+    throw new Error(["Invalid configuration (see .env.example):", ...errorMessages].join("\n"));
   }
   return config;
 }

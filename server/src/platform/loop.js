@@ -1,5 +1,7 @@
 import { setTimeout as sleep } from "node:timers/promises";
 
+function ignoreAbortError() {}
+
 /**
  * Runs `task` repeatedly, `intervalMs` after each run ends, and logs its failures.
  * Returns a function that stops the loop and waits for the current run.
@@ -9,7 +11,9 @@ export function startLoop(task, { intervalMs, logger }) {
   const { signal } = controller;
 
   async function runUntilAborted() {
-    while (await sleep(intervalMs, true, { signal }).catch(() => false)) {
+    while (true) {
+      await sleep(intervalMs, null, { signal }).catch(ignoreAbortError);
+      if (signal.aborted) return;
       await task().catch((error) => logger.error({ err: error }, "periodic task failed"));
     }
   }

@@ -4,6 +4,7 @@ import { createValidationError } from "./errors.js";
 import { STORABLE_TEXT_PATTERN, UUID_PATTERN } from "./schemas.js";
 
 export const DATE_REQUIREMENT = "must be a calendar date in the format YYYY-MM-DD";
+export const MOBILE_NUMBER_REQUIREMENT = "must be a 9-digit Guinean mobile number";
 
 const FIELD_CODES_BY_KEYWORD = {
   required: "required",

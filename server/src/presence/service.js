@@ -8,7 +8,7 @@ import { hashToken } from "../platform/tokens.js";
 import { listCouriersToSetOffline, updatePositionByToken } from "./queries.js";
 import { endShift, forceOffline, restoreOnline, setOnline } from "./transitions.js";
 
-// Bounds one run, and so a shutdown, after a network outage has silenced a whole city.
+// Limits the duration of one run, and so of a shutdown, when every position times out at once.
 const OFFLINE_BATCH_SIZE = 1000;
 
 export async function changeOnlineState(dependencies, courierId, { isOnline, ...point }) {

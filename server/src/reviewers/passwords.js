@@ -5,7 +5,7 @@ export function hashPassword(password) {
   return hash(password.normalize("NFC"));
 }
 
-/** Takes as long without a `passwordHash`, so that timing does not reveal which accounts exist. */
+/** Also hashes when `passwordHash` is absent, so that timing does not reveal which accounts exist. */
 export async function verifyPassword(passwordHash, password) {
   if (passwordHash) return verify(passwordHash, password.normalize("NFC"));
   await hashPassword(password);

@@ -33,8 +33,9 @@ export async function signIn(dependencies, { email: input, password, ip }) {
   return database.runTransaction(async (transaction) => {
     // The account can change during the verification, which is too slow to hold a lock.
     const { status, passwordHash } = await lockReviewer(transaction, reviewer.id);
-    if (status !== "active" || passwordHash !== reviewer.passwordHash)
+    if (status !== "active" || passwordHash !== reviewer.passwordHash) {
       throw createCredentialsError();
+    }
     await clearAttempts(dependencies, transaction, { email, ip });
     const entry = { reviewerId: reviewer.id, action: "signed_in", subjectId: reviewer.id };
     await auditAction(dependencies, transaction, entry);

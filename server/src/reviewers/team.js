@@ -32,7 +32,8 @@ function parseAccount(input) {
 async function createAccount(dependencies, transaction, actorId, input) {
   const values = { ...parseAccount(input), createdAt: dependencies.clock.now() };
   const { id: subjectId } = await insertReviewer(transaction, values).catch((error) => {
-    throw isUniqueViolation(error) ? new ApiError("email_taken", "email has an account") : error;
+    if (!isUniqueViolation(error)) throw error;
+    throw new ApiError("email_taken", "email belongs to another reviewer");
   });
   const entry = { reviewerId: actorId, action: "reviewer_invited", subjectId };
   await auditAction(dependencies, transaction, entry);

@@ -1,6 +1,7 @@
 import { getWithdrawalRefusal, MIN_WITHDRAWAL_GNF, parsePhoneNumber } from "@kolikry/domain";
 import { lockSignedInCourier } from "../couriers/access.js";
 import { ApiError, createNotFoundError, createValidationError } from "../platform/errors.js";
+import { MOBILE_NUMBER_REQUIREMENT } from "../platform/validation.js";
 import { recordTransaction } from "../wallet/ledger.js";
 import { findWallet } from "../wallet/queries.js";
 import {
@@ -45,7 +46,9 @@ export async function openWithdrawal(transaction, values) {
 export async function requestWithdrawal({ database, clock }, courierId, input) {
   const { amountGnf, operator, idempotencyKey } = input;
   const number = parsePhoneNumber(input.number);
-  if (!number) throw createValidationError({ number: "invalid_phone" });
+  if (!number) {
+    throw createValidationError({ number: "invalid_phone" }, `number ${MOBILE_NUMBER_REQUIREMENT}`);
+  }
   const values = { courierId, amountGnf, operator, number };
 
   return database.runTransaction(async (transaction) => {
