@@ -1,7 +1,10 @@
+import { createPlatformProject } from "@kolikry/mobile/test/support/platformProject.js";
+
+const project = createPlatformProject("android");
+
 export default {
-  preset: "jest-expo/android",
-  setupFiles: ["react-native-gesture-handler/jestSetup"],
-  setupFilesAfterEnv: ["@kolikry/mobile/test/support/setup.js", "<rootDir>/setup.js"],
-  // The first test also compiles React Native's lazily required modules.
+  ...project,
+  setupFilesAfterEnv: [...project.setupFilesAfterEnv, "<rootDir>/setup.js"],
+  // With a cold cache, the first test also compiles the modules that it uses.
   testTimeout: 180_000,
 };

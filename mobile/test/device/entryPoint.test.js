@@ -27,6 +27,8 @@ jest.mock("expo-notifications", () => ({
 }));
 jest.mock("react-native-maps", () => ({}));
 
+jest.useFakeTimers();
+
 // React Native defines this global, but its Jest preset does not.
 globalThis.WebSocket = jest.fn();
 jest.requireActual("../../index.js");

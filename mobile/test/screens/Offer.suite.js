@@ -46,7 +46,6 @@ describe("an offer", () => {
   });
 
   test("is announced to a screen reader", async () => {
-    AccessibilityInfo.announceForAccessibility.mockClear();
     await renderOffer();
     expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([
       [expect.stringMatching(/16\s000\sGNF. Pharmacie du Rond-point, 1.2\skm away/)],

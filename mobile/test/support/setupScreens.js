@@ -1,5 +1,5 @@
 import { notifyManager } from "@tanstack/react-query";
-import { stopAllServices } from "./startServices.js";
+import { cleanupAsync } from "@testing-library/react-native";
 
 jest.mock(
   "react-native-safe-area-context",
@@ -14,8 +14,7 @@ warnSpy.mockRestore();
 // By default, queries notify React from a timer, which fires after `act` has returned.
 notifyManager.setScheduler((notify) => Promise.resolve().then(notify));
 
-// Jest runs `afterEach` hooks in the order of their definition, and screens must unmount first.
-afterEach(async () => {
-  await jest.requireActual("@testing-library/react-native/pure").cleanupAsync();
-  await stopAllServices();
-});
+// React's development build captures a stack trace per element, and Jest sets its depth to 100.
+Error.stackTraceLimit = 10;
+
+afterEach(cleanupAsync);

@@ -1,0 +1,3 @@
+import { stopAllServices } from "./startServices.js";
+
+afterEach(stopAllServices);
