@@ -40,12 +40,12 @@ function CardSegment({ isFirst, isLast, children }) {
 function NextPageStatus({ list }) {
   const { t } = useTranslation();
 
-  if (list.isLoadingMore) return <SkeletonRows rowCount={2} />;
+  if (list.isLoadingNextPage) return <SkeletonRows rowCount={2} />;
   return (
     <ErrorNotice
-      error={list.loadMoreError}
+      error={list.nextPageError}
       actionLabel={t("common.retry")}
-      onAction={list.loadMore}
+      onAction={list.loadNextPage}
     />
   );
 }
@@ -89,7 +89,7 @@ export function DayList({
       ListHeaderComponent={header}
       ListEmptyComponent={placeholder}
       ListFooterComponent={<NextPageStatus list={list} />}
-      onEndReached={list.loadMore}
+      onEndReached={list.loadNextPage}
       maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
       refreshControl={
         <RefreshControl

@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 import { COLORS, SPACING } from "../constants/theme.js";
 import { AppText } from "./AppText.js";
 
-/** Whom the courier is heading to. `address` wraps and is never truncated. */
+/** The next stop of a delivery. `address` wraps and is never truncated. */
 export function Destination({ name, address }) {
   return (
     <View accessible style={styles.destination}>

@@ -19,7 +19,7 @@ const NOTICES = {
 
 export const DEVICE_NOTICE_CODES = Object.keys(NOTICES);
 
-/** Explains what on the phone hinders a shift, and links to the setting that fixes it. */
+/** Explains the location or notification problem `code`, and links to its system setting. */
 export function DeviceNotice({ code }) {
   const { t } = useTranslation();
   const links = useLinks();

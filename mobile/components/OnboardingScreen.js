@@ -10,7 +10,7 @@ import { Watermark } from "./Watermark.js";
 
 /**
  * The brand-coloured frame around an OnboardingCard. `leading` replaces the back button. While the
- * keyboard is open, the title takes the place of `trailing` to leave more height to the card.
+ * keyboard is open, the title replaces `trailing` to leave more height to the card.
  */
 export function OnboardingScreen({ title, onBack, leading, trailing, children }) {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import { ScrollView, StyleSheet } from "react-native";
 import { SPACING } from "../constants/theme.js";
 
-/** The part of a BottomPanel that scrolls when the panel runs out of room. */
+/** The part of a BottomPanel that scrolls when its content overflows. */
 export function PanelScrollView({ children }) {
   return (
     <ScrollView

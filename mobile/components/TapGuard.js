@@ -12,8 +12,8 @@ export function TapGuard({ resetKey, isInitiallyEnabled = false, style, children
   const [enabledKey, setEnabledKey] = useState(isInitiallyEnabled ? resetKey : null);
 
   useEffect(() => {
-    const timer = setTimeout(() => setEnabledKey(resetKey), TAP_GUARD_DELAY_MS);
-    return () => clearTimeout(timer);
+    const timeoutId = setTimeout(() => setEnabledKey(resetKey), TAP_GUARD_DELAY_MS);
+    return () => clearTimeout(timeoutId);
   }, [resetKey]);
 
   return <View style={[style, enabledKey !== resetKey && styles.blocked]}>{children}</View>;

@@ -1,4 +1,4 @@
-/** The texts of the iOS permission prompts, by language. Android words its own. */
+/** The texts of the iOS permission prompts, by language. Android provides its own. */
 export const IOS_PERMISSION_TEXTS = {
   fr: {
     NSLocationWhenInUseUsageDescription:

@@ -11,7 +11,7 @@ export function usePagedList(queryOptions) {
   const pages = query.data?.pages ?? NO_PAGES;
   const items = useMemo(() => pages.flatMap((page) => page.items), [pages]);
 
-  function loadMore() {
+  function loadNextPage() {
     if (query.hasNextPage) query.fetchNextPage({ cancelRefetch: false });
   }
 
@@ -21,8 +21,8 @@ export function usePagedList(queryOptions) {
     isPending: query.isPending,
     error: query.isFetchNextPageError ? null : query.error,
     refetch: query.refetch,
-    loadMore,
-    isLoadingMore: query.isFetchingNextPage,
-    loadMoreError: query.isFetchNextPageError ? query.error : null,
+    loadNextPage,
+    isLoadingNextPage: query.isFetchingNextPage,
+    nextPageError: query.isFetchNextPageError ? query.error : null,
   };
 }

@@ -4,7 +4,7 @@ import { createChangeFilter } from "./changeFilter.js";
 import { selectActiveDelivery } from "./deliveryState.js";
 import { isOfferOpen } from "./offers.js";
 
-/** Gets the courier's attention by sound, vibration, local notifications and a lit screen. */
+/** Controls the ringer, the local notifications and the display's keep-awake flag. */
 export function createAlerts({ device, i18n, courier, offers, deliveries, supportMail }) {
   const { appState, display, notifications, ringer } = device;
   const store = createStore(() => ({ areNotificationsBlocked: false }));

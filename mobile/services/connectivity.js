@@ -1,7 +1,7 @@
 import { createStore } from "zustand/vanilla";
 
 /**
- * Tracks whether the server is reachable. The latest evidence wins, whether it comes from the
+ * Tracks whether the server is reachable. The latest result applies, whether it comes from the
  * system or from a request, because the system's network state can be stale after a resume.
  */
 export function createConnectivity({ device }) {

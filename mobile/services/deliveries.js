@@ -26,7 +26,7 @@ export function createDeliveries({ device, api, position, onDeliveryEnded }) {
 
   function applyDelivery(delivery) {
     const isActive = isDeliveryActive(delivery.state);
-    // A slow response must not bring back a delivery that an event has ended.
+    // A slow response must not reactivate a delivery that an event has ended.
     if (isActive && endedDeliveryIds.has(delivery.id)) return;
     store.setState((state) => applyServerDelivery(state, delivery));
     if (isActive) return;

@@ -79,5 +79,11 @@ export function createEventSocket({ config, device, session, onFrame, onConnectF
     if (state === "backing_off") openSocket();
   }
 
-  return { openSocket, closeSocket, checkConnection, skipBackoff, checkDeadline: timer.fireIfDue };
+  return {
+    openSocket,
+    closeSocket,
+    checkConnection,
+    skipBackoff,
+    checkDeadline: timer.fireTimerIfDue,
+  };
 }

@@ -29,7 +29,7 @@ export function createLanguage({ device, courier }) {
     i18n,
     getLanguage,
     setLanguage,
-    syncToServer: syncTask.runTask,
+    syncLanguage: syncTask.runTask,
     cancelRetry: syncTask.cancelRetry,
   };
 }

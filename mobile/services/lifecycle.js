@@ -1,6 +1,6 @@
 import { createSync } from "./sync.js";
 
-/** Starts and stops the services as the app, the session and the network come and go. */
+/** Starts and stops the services on changes of the app state, the session and the network. */
 export function createLifecycle(services) {
   const { device, queryCache, session, connectivity, courier, deliveries } = services;
   const { position, shift, alerts, uploads, application, language } = services;
@@ -59,7 +59,7 @@ export function createLifecycle(services) {
     return startup;
   }
 
-  /** Ends the timers, the socket and the sound for good. The stored state is kept. */
+  /** Stops the timers, the socket and the ringer permanently. The stored state is kept. */
   async function stopServices() {
     await startup;
     deviceSubscriptions.forEach((unsubscribe) => unsubscribe());

@@ -115,6 +115,6 @@ export function createOffers({ device, api, deliveries }) {
     dismissOffer,
     resetOffers,
     refreshOffer: refreshTask.runTask,
-    checkDeadline: expiryTimer.fireIfDue,
+    checkDeadline: expiryTimer.fireTimerIfDue,
   };
 }

@@ -29,7 +29,7 @@ export function createPositionReporter({ api, position, tracking, onResponse }) 
     });
   }
 
-  async function reportIfDue() {
+  async function reportPositionIfDue() {
     const remainingMs = Math.max(0, dueAtMs - Date.now());
     const wasClockSetBack = remainingMs > POSITION_INTERVAL_MS + EARLY_REPORT_TOLERANCE_MS;
     const earlyMs = wasClockSetBack ? 0 : remainingMs;
@@ -50,5 +50,5 @@ export function createPositionReporter({ api, position, tracking, onResponse }) 
     timer.stopTimer();
   }
 
-  return { startReporting, stopReporting, reportIfDue };
+  return { startReporting, stopReporting, reportPositionIfDue };
 }

@@ -29,7 +29,7 @@ export function createRecords({ api, queryClient }) {
       queryFn: () => api.getWithdrawal(withdrawalId),
     }),
     invalidateQueries: () => queryClient.invalidateQueries({ queryKey }),
-    refetchFailed: () =>
+    refetchFailedQueries: () =>
       queryClient.invalidateQueries({ queryKey, predicate: ({ state }) => state.error !== null }),
   };
 }

@@ -78,7 +78,7 @@ export function createShift(dependencies) {
     store.setState({ problem: null });
   }
 
-  /** Picks up what the courier may have changed in the system settings. */
+  /** Reads the permissions again, because the courier can change them in the system settings. */
   async function checkPermissions() {
     position.updateWatch();
     tracking.checkSources();
@@ -102,7 +102,7 @@ export function createShift(dependencies) {
     goOffline,
     dismissProblem,
     checkPermissions,
-    reportPositionIfDue: reporter.reportIfDue,
+    reportPositionIfDue: reporter.reportPositionIfDue,
     stopReporting: reporter.stopReporting,
   };
 }

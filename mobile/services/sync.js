@@ -7,7 +7,7 @@ export function createSync(services) {
 
   const frameHandlers = {
     // Events are not replayed, so anything may have changed while the socket was closed.
-    ready: refreshAll,
+    ready: synchronizeState,
     offer: offers.applyOffer,
     wallet: wallet.setData,
     status(data) {
@@ -30,28 +30,28 @@ export function createSync(services) {
     onConnectFailure: courier.refreshData,
   });
 
-  function refreshAll() {
+  function synchronizeState() {
     deliveries.flushQueue();
     offers.refreshOffer();
     deliveries.refreshDelivery();
     courier.refreshData();
     wallet.refreshData();
-    records.refetchFailed();
-    uploads.retryInterrupted();
+    records.refetchFailedQueries();
+    uploads.retryInterruptedUploads();
   }
 
   function startSync() {
     socket.openSocket();
-    refreshAll();
-    language.syncToServer();
+    synchronizeState();
+    language.syncLanguage();
   }
 
-  /** Catches up after the app or the network has come back. */
+  /** Reconnects and refetches after the app has resumed or the network has returned. */
   function resumeSync() {
     if (!session.isSignedIn()) return;
     socket.skipBackoff();
     socket.checkConnection();
-    refreshAll();
+    synchronizeState();
   }
 
   function stopSync() {

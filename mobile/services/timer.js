@@ -23,9 +23,9 @@ export function createTimer() {
   }
 
   /** Android pauses `setTimeout` in the background, so the location task calls this instead. */
-  function fireIfDue() {
+  function fireTimerIfDue() {
     if (pending && Date.now() >= pending.dueAtMs) fireTimer();
   }
 
-  return { startTimer, stopTimer, fireIfDue };
+  return { startTimer, stopTimer, fireTimerIfDue };
 }

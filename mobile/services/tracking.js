@@ -1,7 +1,7 @@
 import { createStore } from "zustand/vanilla";
 import { createSerialExecutor } from "./serialExecutor.js";
 
-/** Runs the location sources during a shift, and holds what currently limits them. */
+/** Runs the location sources during a shift, and holds their current restrictions. */
 export function createTracking({ device: { location, appState }, i18n, position }) {
   const store = createStore(() => ({ trackingProblem: null, isForegroundOnly: false }));
   const enqueueOperation = createSerialExecutor();

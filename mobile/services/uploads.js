@@ -81,7 +81,7 @@ export function createUploads({ device: { photos, storage }, api, courier }) {
     }
   }
 
-  /** Continues what an earlier launch left unfinished, and deletes the files that it uploaded. */
+  /** Repeats the unfinished uploads of an earlier launch, and deletes its uploaded files. */
   function resumeUploads() {
     for (const [kind, { uri, isUploaded }] of Object.entries(getFiles())) {
       if (isUploaded) setFile(kind, null);
@@ -94,7 +94,7 @@ export function createUploads({ device: { photos, storage }, api, courier }) {
     return uploadFile(kind, getFiles()[kind].uri);
   }
 
-  function retryInterrupted() {
+  function retryInterruptedUploads() {
     for (const [kind, { error }] of Object.entries(transferStore.getState())) {
       if (error && isTransientError(error)) retryUpload(kind);
     }
@@ -125,7 +125,7 @@ export function createUploads({ device: { photos, storage }, api, courier }) {
     recoverPendingPhoto,
     resumeUploads,
     retryUpload,
-    retryInterrupted,
+    retryInterruptedUploads,
     abortUploads,
     clearUploads,
   };

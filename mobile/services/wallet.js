@@ -1,6 +1,7 @@
 import { AppError, isTransientError } from "./errors.js";
 import { createLiveQuery } from "./liveQuery.js";
 
+/** Holds the wallet, and sends withdrawal requests. */
 export function createWallet({ device, api, queryClient }) {
   const query = createLiveQuery(queryClient, "wallet", api.getWallet);
 
@@ -9,7 +10,7 @@ export function createWallet({ device, api, queryClient }) {
       const { items } = await api.listWithdrawals({ idempotencyKey });
       return items[0];
     } catch (error) {
-      const message = `No answer for idempotencyKey ${idempotencyKey}: ${error.message}`;
+      const message = `Lookup of idempotencyKey ${idempotencyKey} failed: ${error.message}`;
       throw new AppError("withdrawal_unconfirmed", message);
     }
   }

@@ -28,7 +28,7 @@ export function findInvalidStepIndex(errors) {
   return STEPS.findIndex(({ fields }) => fields.some((field) => errors[field]));
 }
 
-/** Returns the catalogue key that words the domain's `errorCode` for `field`. */
+/** Returns the catalogue key of the domain's `errorCode` for `field`. */
 export function getFieldErrorKey(field, errorCode) {
   if (errorCode === "required") return `application.required.${field}`;
   return errorCode === "invalid_phone" ? "errors.invalid_phone" : `application.errors.${errorCode}`;

@@ -3,7 +3,7 @@ import { DeliveredOutcome } from "./components/DeliveredOutcome.js";
 import { InterruptedOutcome } from "./components/InterruptedOutcome.js";
 import { ParcelReturn } from "./components/ParcelReturn.js";
 
-/** Says how a delivery ended, until the courier dismisses it. */
+/** Shows the outcome of the last delivery until the courier dismisses it. */
 export function CompletionScreen() {
   const { outcome, dismissOutcome } = useDeliveryOutcome();
   if (!outcome) return null;

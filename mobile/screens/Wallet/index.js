@@ -17,12 +17,12 @@ export function WalletScreen() {
   const { t } = useTranslation();
   const { data: wallet, error, refetch } = useWallet();
   const transactions = useTransactions();
-  const refetchAll = () => Promise.all([refetch(), transactions.refetch()]);
+  const refetchQueries = () => Promise.all([refetch(), transactions.refetch()]);
 
   if (!wallet && error) {
     return (
       <Screen header={<Header title={t("wallet.title")} />}>
-        <ErrorState error={error} onRetry={refetchAll} />
+        <ErrorState error={error} onRetry={refetchQueries} />
       </Screen>
     );
   }
@@ -39,11 +39,11 @@ export function WalletScreen() {
           <WalletOverview
             wallet={wallet}
             transactionsError={transactions.error}
-            onRetry={refetchAll}
+            onRetry={refetchQueries}
           />
         }
         placeholder={<TransactionsPlaceholder transactions={transactions} />}
-        onRefresh={refetchAll}
+        onRefresh={refetchQueries}
       />
     </View>
   );

@@ -4,7 +4,7 @@ import { ringer } from "../../device/ringer.js";
 jest.mock("expo-audio", () => ({ createAudioPlayer: jest.fn(), setAudioModeAsync() {} }));
 jest.useFakeTimers();
 
-async function ringOnce() {
+async function startAndStopRinging() {
   const player = { play: jest.fn(), pause() {}, remove: jest.fn(), release() {} };
   createAudioPlayer.mockReturnValueOnce(player);
   await ringer.startRinging();
@@ -13,15 +13,15 @@ async function ringOnce() {
 }
 
 test("an ended offer leaves no player for expo-audio to resume", async () => {
-  const player = await ringOnce();
+  const player = await startAndStopRinging();
 
   expect(player.remove).toHaveBeenCalledTimes(1);
 });
 
 test("the next offer rings on a new player", async () => {
-  await ringOnce();
+  await startAndStopRinging();
 
-  const player = await ringOnce();
+  const player = await startAndStopRinging();
 
   expect(player.play).toHaveBeenCalledTimes(1);
 });

@@ -22,11 +22,11 @@ async function renderList({ isFocused = true } = {}) {
   return { ...(await renderWithServices(<List />, { courier, transactions })), renders };
 }
 
-test("two calls of loadMore fetch the next page once", async () => {
+test("two calls of loadNextPage fetch the next page once", async () => {
   const { server, renders } = await renderList();
-  const { loadMore } = renders.at(-1);
+  const { loadNextPage } = renders.at(-1);
 
-  await act(async () => [loadMore(), loadMore()]);
+  await act(async () => [loadNextPage(), loadNextPage()]);
 
   expect(renders.at(-1).items).toEqual(server.state.transactions);
   expect(server.getRequests(ROUTE)).toHaveLength(2);

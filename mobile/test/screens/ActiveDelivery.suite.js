@@ -8,7 +8,7 @@ import { advanceTime, getMapProps, setConnected } from "../support/workActions.j
 
 const DOUBLE_TAP_INTERVAL_MS = 250;
 
-const pressAtOnce = (name) => act(async () => void fireEvent.press(getButton(name)));
+const pressButtonImmediately = (name) => act(async () => void fireEvent.press(getButton(name)));
 const getSentSteps = (server) =>
   server.getRequests("POST /deliveries/:id/step").map((request) => request.body);
 
@@ -58,7 +58,7 @@ describe("steps", () => {
     const { server } = await renderDelivery();
     await pressAfterTapGuard("Arrived at pickup");
     await advanceTime(DOUBLE_TAP_INTERVAL_MS);
-    await pressAtOnce("Picked up");
+    await pressButtonImmediately("Picked up");
     expect(getSentSteps(server)).toMatchObject([{ step: "at_pickup" }]);
   });
 
@@ -66,7 +66,7 @@ describe("steps", () => {
     const { server } = await renderDelivery({ state: "picked_up" });
     await pressAfterTapGuard("Delivered");
     await advanceTime(DOUBLE_TAP_INTERVAL_MS);
-    await pressAtOnce("Confirm delivery");
+    await pressButtonImmediately("Confirm delivery");
     expect(getSentSteps(server)).toEqual([]);
   });
 

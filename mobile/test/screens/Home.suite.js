@@ -11,7 +11,7 @@ const KIPE = { lat: 9.6005, lon: -13.6521 };
 
 const getSwitch = () => screen.getByRole("switch", { name: "Online mode" });
 const pressSwitch = () => act(async () => fireEvent.press(getSwitch()));
-const getDateIn = (dayCount) => addDays(toConakryDate(Date.now()), dayCount);
+const getDateAfterDays = (dayCount) => addDays(toConakryDate(Date.now()), dayCount);
 
 beforeEach(() => jest.useFakeTimers());
 
@@ -113,13 +113,17 @@ describe("notices", () => {
   });
 
   test("an expiring licence leads to a prepared support mail", async () => {
-    const { device } = await renderApp({ courier: buildCourier({ licenceExpiry: getDateIn(10) }) });
+    const { device } = await renderApp({
+      courier: buildCourier({ licenceExpiry: getDateAfterDays(10) }),
+    });
     await pressAfterTapGuard("Send my new licence");
     expect(device.mail.drafts).toMatchObject([{ subject: "Renewed driving licence" }]);
   });
 
   test("the expired licence notice disappears once the licence is renewed", async () => {
-    const { server } = await renderApp({ courier: buildCourier({ licenceExpiry: getDateIn(-1) }) });
+    const { server } = await renderApp({
+      courier: buildCourier({ licenceExpiry: getDateAfterDays(-1) }),
+    });
     await pressSwitch();
     expect(screen.getByText("Your licence has expired")).toBeOnTheScreen();
     await act(async () => server.emitEvent("status", buildCourier()));
@@ -130,7 +134,7 @@ describe("notices", () => {
 describe("today's earnings", () => {
   test("follow wallet events", async () => {
     const { server } = await renderApp();
-    const today = { date: getDateIn(0), earnedGnf: 64_500, completedCount: 4 };
+    const today = { date: getDateAfterDays(0), earnedGnf: 64_500, completedCount: 4 };
     await act(async () => server.emitEvent("wallet", buildWallet({ today })));
     expect(screen.getByRole("button", { name: /Today · 4 deliveries/ })).toHaveTextContent(
       /64 500 GNF/,

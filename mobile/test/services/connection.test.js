@@ -10,7 +10,7 @@ const isConnected = (services) => services.connectivity.store.getState().isConne
 
 test("a missed pong forces a reconnect and a refetch", async () => {
   const { server, services } = await startServices();
-  server.sockets.dropSilently();
+  server.sockets.dropConnections();
   server.emitEvent("wallet", buildWallet({ balanceGnf: 16_000 }));
 
   await jest.advanceTimersByTimeAsync(HEARTBEAT_INTERVAL_MS + REPLY_TIMEOUT_MS + MAX_BACKOFF_MS);

@@ -74,7 +74,7 @@ test("the location task reports after a headless start", async () => {
 test("a position report makes an offer ring when the socket is dead", async () => {
   const { server, device, services } = await startShift();
   device.appState.setActive(false);
-  server.sockets.dropSilently();
+  server.sockets.dropConnections();
   server.emitEvent("offer", buildOffer());
 
   await runLocationTask(services, POSITION_INTERVAL_MS);

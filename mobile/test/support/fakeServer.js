@@ -92,12 +92,12 @@ export function createFakeServer(initialState) {
 
   function endSession() {
     state.token = null;
-    sockets.closeAll(UNAUTHORIZED_CLOSE_CODE);
+    sockets.closeConnections(UNAUTHORIZED_CLOSE_CODE);
   }
 
   function setReachable(value) {
     isReachable = sockets.isAccepting = value;
-    if (!value) sockets.closeAll();
+    if (!value) sockets.closeConnections();
   }
 
   function refuseRequests(route, code, details) {

@@ -10,9 +10,9 @@ export function createFakeSockets(state) {
     isAccepting: true,
     attemptCount: 0,
     sendFrame: (frame) => openSockets.forEach((socket) => socket.receiveFrame(frame)),
-    closeAll: (code) => openSockets.forEach((socket) => socket.receiveClose(code)),
-    /** Forgets the connections without telling their clients, as a carrier's NAT does. */
-    dropSilently: () => openSockets.clear(),
+    closeConnections: (code) => openSockets.forEach((socket) => socket.receiveClose(code)),
+    /** Drops the connections without a close frame, as a carrier's NAT does. */
+    dropConnections: () => openSockets.clear(),
   };
 
   class FakeWebSocket {

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { StyleSheet } from "react-native";
 
-const ARMING_TIMEOUT_MS = 10_000;
+const TAP_GUARD_TIMEOUT_MS = 10_000;
 
 function isGuarded(element) {
   if (!element) return false;
@@ -13,7 +13,7 @@ function isGuarded(element) {
 export async function pressAfterTapGuard(name) {
   const getButton = () => screen.getByRole("button", { name });
   await waitFor(() => expect(isGuarded(getButton())).toBe(false), {
-    timeout: ARMING_TIMEOUT_MS,
+    timeout: TAP_GUARD_TIMEOUT_MS,
     interval: 200,
   });
   // `fireEvent` returns the handler's promise, which may wait for a confirmation.

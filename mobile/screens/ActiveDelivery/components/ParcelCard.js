@@ -4,7 +4,7 @@ import { AppText } from "../../../components/AppText.js";
 import { Icon } from "../../../components/Icon.js";
 import { COLORS, RADII, SPACING } from "../../../constants/theme.js";
 
-/** What to ask the merchant for, large enough to show across a counter. */
+/** The order reference and parcel description, in a size that the merchant can read too. */
 export function ParcelCard({ delivery: { orderReference, parcelDescription } }) {
   const { t } = useTranslation();
 

@@ -34,7 +34,7 @@ export function DocumentsStep({ documents, vehicleType, isSubmitting, submitErro
     return t("documents.missing", { count: titles.length, titles: titles.join(", ") });
   }
 
-  function submitIfComplete() {
+  function handleSubmit() {
     setHasTriedToSubmit(true);
     if (isComplete) onSubmit();
   }
@@ -49,7 +49,7 @@ export function DocumentsStep({ documents, vehicleType, isSubmitting, submitErro
             label={t("application.submit")}
             variant={isComplete ? "primary" : "secondary"}
             isLoading={isSubmitting}
-            onPress={submitIfComplete}
+            onPress={handleSubmit}
           />
         </>
       }

@@ -13,7 +13,7 @@ import {
   toRequestFields,
 } from "../applicationForm.js";
 
-/** Returns the field errors that the server's `refusal` stands for. */
+/** Returns the error codes of the server's `refusal`, by field name. */
 function getRefusedFields(refusal) {
   return refusal.code === "licence_expired"
     ? { licenceExpiry: refusal.code }

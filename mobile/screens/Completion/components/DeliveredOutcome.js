@@ -35,7 +35,7 @@ function NewBalance({ isQueued }) {
 export function DeliveredOutcome({ outcome: { delivery, isQueued }, onDismiss }) {
   const { t } = useTranslation();
   const { isConnected } = useConnectivity();
-  // Every step is queued for a moment; only one that waits for the network deserves a warning.
+  // Every step is queued briefly, so the warning shows only without a connection.
   const isWaitingForNetwork = isQueued && !isConnected;
 
   return (

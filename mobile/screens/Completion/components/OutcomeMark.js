@@ -2,7 +2,7 @@ import { Animated, Easing, StyleSheet, useWindowDimensions, View } from "react-n
 import { Icon } from "../../../components/Icon.js";
 import { useAnimatedNumber } from "../../../hooks/useAnimatedNumber.js";
 
-const ENTRANCE = { durationMs: 420, easing: Easing.out(Easing.back(2)), initialValue: 0.4 };
+const ENTER_ANIMATION = { durationMs: 420, easing: Easing.out(Easing.back(2)), initialValue: 0.4 };
 const WINDOW_HEIGHT_RATIO = 0.2;
 const ICON_RATIO = 0.3;
 const DISCS = [
@@ -12,7 +12,7 @@ const DISCS = [
 ];
 
 export function OutcomeMark({ icon, color, iconColor }) {
-  const scale = useAnimatedNumber(1, ENTRANCE);
+  const scale = useAnimatedNumber(1, ENTER_ANIMATION);
   const { height, fontScale } = useWindowDimensions();
   // The mark shrinks to leave room for enlarged text.
   const size = (height * WINDOW_HEIGHT_RATIO) / fontScale;

@@ -7,11 +7,11 @@ const HALO_SIZE = 120;
 const WAVE_SIZE = 240;
 // The pulse lies over the map, so its centre is open to leave the courier's marker untinted.
 const HOLE_SIZE = 24;
-const STILL_PROGRESS = new Animated.Value(0.6);
+const REDUCED_MOTION_PROGRESS = new Animated.Value(0.6);
 
 /** A wave that spreads from the centre of the map area that `padding` leaves visible. */
 export function WaitingPulse({ padding }) {
-  const progress = useAnimationLoop(PULSE_DURATION_MS) ?? STILL_PROGRESS;
+  const progress = useAnimationLoop(PULSE_DURATION_MS) ?? REDUCED_MOTION_PROGRESS;
   const opacity = progress.interpolate({
     inputRange: [0, 0.2, 0.6, 1],
     outputRange: [0, 0.14, 0.1, 0],

@@ -3,7 +3,7 @@ import { useConnectivity } from "../../../hooks/useConnectivity.js";
 import { useCourier } from "../../../hooks/useCourier.js";
 import { useHaptics } from "../../../hooks/useHaptics.js";
 import { useOnlineSwitch } from "../../../hooks/useOnlineSwitch.js";
-import { getNoticeCode, getShiftStatus } from "../utils.js";
+import { getNoticeCode, getShiftStatus } from "../shiftStatus.js";
 
 export function useShift() {
   const onlineSwitch = useOnlineSwitch();

@@ -18,8 +18,8 @@ export function useOfferSheet() {
 
   useEffect(() => {
     if (!isVisible || !hasEnded) return undefined;
-    const timer = setTimeout(dismissOffer, AUTO_DISMISS_DELAY_MS);
-    return () => clearTimeout(timer);
+    const timeoutId = setTimeout(dismissOffer, AUTO_DISMISS_DELAY_MS);
+    return () => clearTimeout(timeoutId);
   }, [isVisible, hasEnded, dismissOffer]);
 
   return { ...displayed, isVisible, hasEnded };
