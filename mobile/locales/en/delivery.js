@@ -45,8 +45,6 @@ export default {
     vehicle_problem: "Breakdown or accident",
     other: "Another problem",
     reviewer_cancelled: "Cancelled by Kolikry",
-    merchant_cancelled: "Cancelled by the merchant",
-    no_courier: "No courier available",
   },
   earning: { base: "Base", trip: "{{distance}} trip, rounded up" },
   completed: {

@@ -45,8 +45,6 @@ export default {
     vehicle_problem: "Panne ou accident",
     other: "Autre problème",
     reviewer_cancelled: "Annulée par Kolikry",
-    merchant_cancelled: "Annulée par le commerce",
-    no_courier: "Aucun livreur disponible",
   },
   earning: { base: "Base", trip: "Trajet de {{distance}}, arrondi" },
   completed: {
