@@ -51,7 +51,7 @@ function ReviewedApplication({ courier, onNext }) {
 }
 
 export function ApplicationPanel({ courierId, onNext }) {
-  const query = useApiQuery(`/admin/couriers/${courierId}`);
+  const query = useApiQuery(`/admin/couriers/${encodeURIComponent(courierId)}`);
   return (
     <Stack
       ref={focusPanel}

@@ -38,7 +38,7 @@ export function CourierDetailPage() {
   const { t } = useTranslation();
   const { courierId } = useParams();
   const [{ section }, setFilters] = useUrlFilters({ section: "deliveries" });
-  const query = useApiQuery(`/admin/couriers/${courierId}`);
+  const query = useApiQuery(`/admin/couriers/${encodeURIComponent(courierId)}`);
   const courier = query.data;
   if (!courier)
     return <DetailFallbackPage query={query} title={t("couriers.title")} backTo="/couriers" />;

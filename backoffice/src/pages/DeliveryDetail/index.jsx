@@ -16,7 +16,7 @@ export function DeliveryDetailPage() {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
   const { deliveryId } = useParams();
-  const query = useApiQuery(`/admin/deliveries/${deliveryId}`);
+  const query = useApiQuery(`/admin/deliveries/${encodeURIComponent(deliveryId)}`);
   const delivery = query.data;
   if (!delivery)
     return <DetailFallbackPage query={query} title={t("deliveries.title")} backTo="/deliveries" />;
