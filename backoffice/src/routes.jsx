@@ -1,60 +1,46 @@
+import { AdministratorGate } from "./layout/AdministratorGate.jsx";
 import { AppLayout } from "./layout/AppLayout.jsx";
-import { AdministratorGate, CrashPage, LoadingPage, NotFoundPage } from "./layout/fallbacks.jsx";
+import { CrashPage, LoadingPage, NotFoundPage } from "./layout/fallbacks.jsx";
 import { SessionGate } from "./layout/SessionGate.jsx";
+import { ApplicationsPage } from "./pages/Applications/index.jsx";
+import { AuditLogPage } from "./pages/AuditLog/index.jsx";
+import { CourierDetailPage } from "./pages/CourierDetail/index.jsx";
+import { CouriersPage } from "./pages/Couriers/index.jsx";
+import { DeliveriesPage } from "./pages/Deliveries/index.jsx";
+import { DeliveryDetailPage } from "./pages/DeliveryDetail/index.jsx";
+import { ForgotPasswordPage } from "./pages/ForgotPassword/index.jsx";
+import { IntegrationDetailPage } from "./pages/IntegrationDetail/index.jsx";
+import { IntegrationsPage } from "./pages/Integrations/index.jsx";
+import { SetPasswordPage } from "./pages/SetPassword/index.jsx";
+import { TeamPage } from "./pages/Team/index.jsx";
+import { WithdrawalsPage } from "./pages/Withdrawals/index.jsx";
 
-/** Returns a route that downloads the component `exportName` of a module on the first visit. */
-function createPageRoute(path, exportName, importModule) {
-  return { path, lazy: async () => ({ Component: (await importModule())[exportName] }) };
+/** The chart library is larger than all the other pages together, so it loads on the first visit. */
+async function loadDashboardRoute() {
+  const { DashboardPage } = await import("./pages/Dashboard/index.jsx");
+  return { Component: DashboardPage };
 }
 
 const PUBLIC_ROUTES = [
-  createPageRoute(
-    "/forgot-password",
-    "ForgotPasswordPage",
-    () => import("./pages/ForgotPassword/index.jsx"),
-  ),
-  createPageRoute(
-    "/set-password",
-    "SetPasswordPage",
-    () => import("./pages/SetPassword/index.jsx"),
-  ),
+  { path: "/forgot-password", Component: ForgotPasswordPage },
+  { path: "/set-password", Component: SetPasswordPage },
 ];
 
 const REVIEWER_ROUTES = [
-  createPageRoute("/", "DashboardPage", () => import("./pages/Dashboard/index.jsx")),
-  createPageRoute(
-    "/applications/:courierId?",
-    "ApplicationsPage",
-    () => import("./pages/Applications/index.jsx"),
-  ),
-  createPageRoute("/withdrawals", "WithdrawalsPage", () => import("./pages/Withdrawals/index.jsx")),
-  createPageRoute("/deliveries", "DeliveriesPage", () => import("./pages/Deliveries/index.jsx")),
-  createPageRoute(
-    "/deliveries/:deliveryId",
-    "DeliveryDetailPage",
-    () => import("./pages/DeliveryDetail/index.jsx"),
-  ),
-  createPageRoute("/couriers", "CouriersPage", () => import("./pages/Couriers/index.jsx")),
-  createPageRoute(
-    "/couriers/:courierId",
-    "CourierDetailPage",
-    () => import("./pages/CourierDetail/index.jsx"),
-  ),
+  { path: "/", lazy: loadDashboardRoute },
+  { path: "/applications/:courierId?", Component: ApplicationsPage },
+  { path: "/withdrawals", Component: WithdrawalsPage },
+  { path: "/deliveries", Component: DeliveriesPage },
+  { path: "/deliveries/:deliveryId", Component: DeliveryDetailPage },
+  { path: "/couriers", Component: CouriersPage },
+  { path: "/couriers/:courierId", Component: CourierDetailPage },
 ];
 
 const ADMINISTRATOR_ROUTES = [
-  createPageRoute(
-    "/integrations",
-    "IntegrationsPage",
-    () => import("./pages/Integrations/index.jsx"),
-  ),
-  createPageRoute(
-    "/integrations/:merchantId",
-    "IntegrationDetailPage",
-    () => import("./pages/IntegrationDetail/index.jsx"),
-  ),
-  createPageRoute("/team", "TeamPage", () => import("./pages/Team/index.jsx")),
-  createPageRoute("/audit-log", "AuditLogPage", () => import("./pages/AuditLog/index.jsx")),
+  { path: "/integrations", Component: IntegrationsPage },
+  { path: "/integrations/:merchantId", Component: IntegrationDetailPage },
+  { path: "/team", Component: TeamPage },
+  { path: "/audit-log", Component: AuditLogPage },
 ];
 
 const LAYOUT_ROUTE = {

@@ -1,9 +1,8 @@
 import { Button, Center, Loader } from "@mantine/core";
 import { mdiAlertOutline, mdiLockOutline, mdiMapMarkerQuestionOutline } from "@mdi/js";
 import { useTranslation } from "react-i18next";
-import { Link, Outlet } from "react-router";
+import { Link } from "react-router";
 import { EmptyState } from "../components/EmptyState.jsx";
-import { useSession } from "../context/SessionContext.jsx";
 
 function FallbackPage({ name, icon, buttonProps = { component: Link, to: "/" } }) {
   const { t } = useTranslation();
@@ -38,7 +37,6 @@ export function CrashPage() {
   return <FallbackPage name="crash" icon={mdiAlertOutline} buttonProps={buttonProps} />;
 }
 
-export function AdministratorGate() {
-  const { isAdministrator } = useSession();
-  return isAdministrator ? <Outlet /> : <FallbackPage name="forbidden" icon={mdiLockOutline} />;
+export function ForbiddenPage() {
+  return <FallbackPage name="forbidden" icon={mdiLockOutline} />;
 }
