@@ -1,7 +1,7 @@
 import { Box, Group, Paper, Text } from "@mantine/core";
 import { IconTile } from "./IconTile.jsx";
 
-/** Something that awaits the reviewer, on one line with the `action` that deals with it. */
+/** A pending task of the reviewer, on one line with the `action` button that resolves it. */
 export function ActionCard({ icon, tone, title, description, action }) {
   return (
     <Paper py="sm">

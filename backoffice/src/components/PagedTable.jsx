@@ -6,20 +6,24 @@ import { EmptyState } from "./EmptyState.jsx";
 import { Pager } from "./Pager.jsx";
 import { QueryState } from "./QueryState.jsx";
 
-/** An empty later page does not mean an empty list, so it has a text of its own. */
-function EmptyPage({ pager, empty }) {
+// An empty later page does not mean an empty list, so it has a text of its own.
+const EMPTY_LATER_PAGE = { icon: mdiPageFirst, keyPrefix: "common.emptyPage" };
+
+function EmptyPage({ keyPrefix, ...emptyStateProps }) {
   const { t } = useTranslation();
-  if (pager.isFirstPage) return <EmptyState {...empty} />;
   return (
     <EmptyState
-      icon={mdiPageFirst}
-      title={t("common.emptyPage.title")}
-      description={t("common.emptyPage.description")}
+      title={t(`${keyPrefix}.title`)}
+      description={t(`${keyPrefix}.description`)}
+      {...emptyStateProps}
     />
   );
 }
 
-/** A card with the `list` of usePagedList in every state. `empty` holds the props of EmptyState. */
+/**
+ * A card with the `list` of usePagedList in every state. `empty` holds the props of EmptyState,
+ * whose `title` and `description` are under `empty.keyPrefix` in the catalogues.
+ */
 export function PagedTable({ list, label, columns, empty, header }) {
   const { query, items, pager } = list;
   return (
@@ -30,7 +34,7 @@ export function PagedTable({ list, label, columns, empty, header }) {
           items.length > 0 ? (
             <DataTable label={label} columns={columns} rows={items} />
           ) : (
-            <EmptyPage pager={pager} empty={empty} />
+            <EmptyPage {...(pager.isFirstPage ? empty : EMPTY_LATER_PAGE)} />
           )
         }
       </QueryState>

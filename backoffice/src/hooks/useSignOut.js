@@ -1,7 +1,7 @@
 import { api } from "../api/client.js";
 import { useApiMutation } from "./useApiMutation.js";
 
-/** Loads the sign-in page anew, which drops every cached name and document from memory. */
+/** Reloads the app at its base URL, which drops every cached name and document from memory. */
 export function restartApp() {
   window.location.assign(import.meta.env.BASE_URL);
 }

@@ -25,7 +25,6 @@ export function AuditLogPage() {
   const list = usePagedList("/admin/audit-entries", filters);
   const columns = useAuditColumns();
   const isFiltered = Object.values(filters).some(Boolean);
-  const emptyKey = isFiltered ? "audit.noMatch" : "audit.empty";
 
   const clearButton = isFiltered && (
     <Button
@@ -51,11 +50,7 @@ export function AuditLogPage() {
         list={list}
         label={t("audit.title")}
         columns={columns}
-        empty={{
-          icon: mdiHistory,
-          title: t(`${emptyKey}.title`),
-          description: t(`${emptyKey}.description`),
-        }}
+        empty={{ icon: mdiHistory, keyPrefix: isFiltered ? "audit.noMatch" : "audit.empty" }}
       />
     </Page>
   );

@@ -13,11 +13,7 @@ export function CourierDeliveries({ courierId }) {
       list={list}
       label={t("couriers.sections.deliveries")}
       columns={columns}
-      empty={{
-        icon: mdiPackageVariantClosed,
-        title: t("couriers.noDeliveries.title"),
-        description: t("couriers.noDeliveries.description"),
-      }}
+      empty={{ icon: mdiPackageVariantClosed, keyPrefix: "couriers.noDeliveries" }}
     />
   );
 }

@@ -50,11 +50,7 @@ export function Ledger({ courierId }) {
         ...column,
         header: t(`couriers.ledger.columns.${column.key}`),
       }))}
-      empty={{
-        icon: mdiWalletOutline,
-        title: t("couriers.ledger.empty.title"),
-        description: t("couriers.ledger.empty.description"),
-      }}
+      empty={{ icon: mdiWalletOutline, keyPrefix: "couriers.ledger.empty" }}
     />
   );
 }

@@ -74,7 +74,6 @@ export function CouriersPage() {
     label: t(`couriers.statuses.${value}`),
   }));
   const isFiltered = search !== "" || status !== "";
-  const emptyKey = isFiltered ? "couriers.noMatch" : "couriers.empty";
 
   return (
     <Page
@@ -100,8 +99,7 @@ export function CouriersPage() {
         columns={columns}
         empty={{
           icon: isFiltered ? mdiMagnify : mdiMotorbike,
-          title: t(`${emptyKey}.title`),
-          description: t(`${emptyKey}.description`),
+          keyPrefix: isFiltered ? "couriers.noMatch" : "couriers.empty",
         }}
       />
     </Page>

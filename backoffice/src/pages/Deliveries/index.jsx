@@ -19,7 +19,6 @@ export function DeliveriesPage() {
   const list = usePagedList("/admin/deliveries", filters);
   const columns = useDeliveryColumns();
   const isFiltered = Object.keys(filters).some((name) => filters[name] !== DEFAULT_FILTERS[name]);
-  const emptyKey = isFiltered ? "deliveries.noMatch" : "deliveries.empty";
 
   // A search covers every delivery, so it and the other filters replace each other.
   const applySearch = (search) => setFilters({ ...DEFAULT_FILTERS, search }, { replace: true });
@@ -55,8 +54,7 @@ export function DeliveriesPage() {
         columns={columns}
         empty={{
           icon: isFiltered ? mdiMagnify : mdiPackageVariantClosed,
-          title: t(`${emptyKey}.title`),
-          description: t(`${emptyKey}.description`),
+          keyPrefix: isFiltered ? "deliveries.noMatch" : "deliveries.empty",
         }}
       />
     </Page>

@@ -4,14 +4,13 @@ import { mdiKeyOutline } from "@mdi/js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { api } from "../../api/client.js";
-import { PagedTable } from "../../components/PagedTable.jsx";
 import { RequestDialog } from "../../components/RequestDialog.jsx";
 import { StatusBadge } from "../../components/StatusBadge.jsx";
 import { useApiMutation } from "../../hooks/useApiMutation.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { usePagedList } from "../../hooks/usePagedList.js";
-import { CardHeader } from "./CardHeader.jsx";
 import { SecretDialog } from "./SecretDialog.jsx";
+import { TableCard } from "./TableCard.jsx";
 
 function useKeyColumns(onRevoke) {
   const { t } = useTranslation();
@@ -71,7 +70,6 @@ export function ApiKeysCard({ merchantId }) {
   const [keyIdToRevoke, setKeyIdToRevoke] = useState(null);
   const columns = useKeyColumns(setKeyIdToRevoke);
   const creation = useApiMutation(() => api.post(keysPath), { onSuccess: setCreatedKey });
-  const title = t("integrations.keys.title");
 
   const createButton = (
     <Button size="sm" loading={creation.isPending} onClick={() => creation.mutate()}>
@@ -80,23 +78,12 @@ export function ApiKeysCard({ merchantId }) {
   );
   return (
     <>
-      <PagedTable
+      <TableCard
+        keyPrefix="integrations.keys"
         list={list}
-        label={title}
         columns={columns}
-        header={
-          <CardHeader
-            title={title}
-            description={t("integrations.keys.description")}
-            action={createButton}
-          />
-        }
-        empty={{
-          isCompact: true,
-          icon: mdiKeyOutline,
-          title: t("integrations.keys.empty.title"),
-          description: t("integrations.keys.empty.description"),
-        }}
+        action={createButton}
+        empty={{ icon: mdiKeyOutline }}
       />
       {createdKey && (
         <SecretDialog

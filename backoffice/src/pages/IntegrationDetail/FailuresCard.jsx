@@ -4,12 +4,11 @@ import { mdiCheck } from "@mdi/js";
 import { useTranslation } from "react-i18next";
 import { Link } from "react-router";
 import { api } from "../../api/client.js";
-import { PagedTable } from "../../components/PagedTable.jsx";
 import { StatusBadge } from "../../components/StatusBadge.jsx";
 import { useApiMutation } from "../../hooks/useApiMutation.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { usePagedList } from "../../hooks/usePagedList.js";
-import { CardHeader } from "./CardHeader.jsx";
+import { TableCard } from "./TableCard.jsx";
 
 function useFailureColumns() {
   const { t } = useTranslation();
@@ -68,7 +67,6 @@ export function FailuresCard({ merchantId }) {
     successMessage: ({ messageCount }) =>
       t("integrations.failures.retried", { count: messageCount }),
   });
-  const title = t("integrations.failures.title");
 
   const retryButton = list.items.length > 0 && (
     <Button size="sm" loading={retry.isPending} onClick={() => retry.mutate()}>
@@ -76,24 +74,12 @@ export function FailuresCard({ merchantId }) {
     </Button>
   );
   return (
-    <PagedTable
+    <TableCard
+      keyPrefix="integrations.failures"
       list={list}
-      label={title}
       columns={columns}
-      header={
-        <CardHeader
-          title={title}
-          description={t("integrations.failures.description")}
-          action={retryButton}
-        />
-      }
-      empty={{
-        isCompact: true,
-        tone: "success",
-        icon: mdiCheck,
-        title: t("integrations.failures.empty.title"),
-        description: t("integrations.failures.empty.description"),
-      }}
+      action={retryButton}
+      empty={{ icon: mdiCheck, tone: "success" }}
     />
   );
 }

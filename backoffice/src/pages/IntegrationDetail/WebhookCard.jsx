@@ -51,9 +51,8 @@ export function WebhookCard({ merchant }) {
   return (
     <Paper py="xs">
       <CardHeader
-        title={t("integrations.webhook.title")}
+        keyPrefix="integrations.webhook"
         badge={<WebhookStatusBadge merchant={merchant} />}
-        description={t("integrations.webhook.description")}
         action={
           <Button
             size="sm"

@@ -2,9 +2,9 @@ import { Button } from "@mantine/core";
 import { mdiHistory } from "@mdi/js";
 import { useTranslation } from "react-i18next";
 import { Link, useParams } from "react-router";
+import { DetailFallbackPage } from "../../components/DetailFallbackPage.jsx";
 import { Icon } from "../../components/Icon.jsx";
 import { Page } from "../../components/Page.jsx";
-import { QueryState } from "../../components/QueryState.jsx";
 import { useApiQuery } from "../../hooks/useApiQuery.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { ApiKeysCard } from "./ApiKeysCard.jsx";
@@ -17,34 +17,31 @@ export function IntegrationDetailPage() {
   const { merchantId } = useParams();
   const query = useApiQuery(`/admin/merchants/${encodeURIComponent(merchantId)}`);
   const merchant = query.data;
+  if (!merchant) {
+    return (
+      <DetailFallbackPage query={query} title={t("integrations.title")} backTo="/integrations" />
+    );
+  }
 
   return (
     <Page
-      backTo="/integrations"
-      title={merchant?.name ?? t("integrations.title")}
-      subtitle={merchant && t("integrations.createdOn", { date: formatDate(merchant.createdAt) })}
+      title={merchant.name}
+      subtitle={t("integrations.createdOn", { date: formatDate(merchant.createdAt) })}
       actions={
-        merchant && (
-          <Button
-            component={Link}
-            to={`/audit-log?subjectId=${merchant.id}`}
-            variant="default"
-            leftSection={<Icon path={mdiHistory} />}
-          >
-            {t("integrations.history")}
-          </Button>
-        )
+        <Button
+          component={Link}
+          to={`/audit-log?subjectId=${merchant.id}`}
+          variant="default"
+          leftSection={<Icon path={mdiHistory} />}
+        >
+          {t("integrations.history")}
+        </Button>
       }
+      backTo="/integrations"
     >
-      <QueryState query={query}>
-        {() => (
-          <>
-            <ApiKeysCard merchantId={merchant.id} />
-            <WebhookCard merchant={merchant} />
-            {merchant.webhookUrl && <FailuresCard merchantId={merchant.id} />}
-          </>
-        )}
-      </QueryState>
+      <ApiKeysCard merchantId={merchant.id} />
+      <WebhookCard merchant={merchant} />
+      {merchant.webhookUrl && <FailuresCard merchantId={merchant.id} />}
     </Page>
   );
 }

@@ -85,11 +85,7 @@ export function IntegrationsPage() {
         list={list}
         label={t("integrations.title")}
         columns={columns}
-        empty={{
-          icon: mdiStorefrontOutline,
-          title: t("integrations.empty.title"),
-          description: t("integrations.empty.description"),
-        }}
+        empty={{ icon: mdiStorefrontOutline, keyPrefix: "integrations.empty" }}
       />
       {isAdding && <AddIntegrationDialog onClose={addDialog.close} />}
     </Page>

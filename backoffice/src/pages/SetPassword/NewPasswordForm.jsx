@@ -8,13 +8,16 @@ import { PageHeader } from "../../components/PageHeader.jsx";
 import { PasswordField } from "../../components/PasswordField.jsx";
 import { useSignIn } from "../../hooks/useSignIn.js";
 
+const LENGTH_RANGE = { min: MIN_PASSWORD_LENGTH };
+
 export function NewPasswordForm({ account, token }) {
   const { t } = useTranslation();
   const navigate = useNavigate();
-  const length = { min: MIN_PASSWORD_LENGTH };
   const form = useForm({
     initialValues: { password: "" },
-    validate: { password: hasLength(length, t("session.newPassword.tooShort", length)) },
+    validate: {
+      password: hasLength(LENGTH_RANGE, t("session.newPassword.tooShort", LENGTH_RANGE)),
+    },
   });
   const signIn = useSignIn("/admin/password", {
     form,
@@ -26,7 +29,7 @@ export function NewPasswordForm({ account, token }) {
     <Stack component="form" noValidate onSubmit={handleSubmit}>
       <PageHeader
         title={t(`session.newPassword.titles.${account.status}`, { name: account.fullName })}
-        subtitle={t("session.newPassword.subtitle", length)}
+        subtitle={t("session.newPassword.subtitle", LENGTH_RANGE)}
       />
       <TextInput
         label={t("session.email")}

@@ -1,18 +1,11 @@
-import {
-  formatShortId,
-  MOMO_OPERATOR_NAMES,
-  MOMO_OPERATORS,
-  WITHDRAWAL_VIEWS,
-} from "@kolikry/domain";
-import { Group, NativeSelect, Stack } from "@mantine/core";
+import { formatShortId } from "@kolikry/domain";
+import { Stack } from "@mantine/core";
 import { mdiCashCheck, mdiMagnify } from "@mdi/js";
 import { keepPreviousData } from "@tanstack/react-query";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { FilterPills } from "../../components/FilterPills.jsx";
 import { PagedTable } from "../../components/PagedTable.jsx";
 import { PageHeader } from "../../components/PageHeader.jsx";
-import { SearchField } from "../../components/SearchField.jsx";
 import { useApiQuery } from "../../hooks/useApiQuery.js";
 import { usePagedList } from "../../hooks/usePagedList.js";
 import { useUrlFilters } from "../../hooks/useUrlFilters.js";
@@ -22,46 +15,12 @@ import { RefusalDialog } from "./RefusalDialog.jsx";
 import { Totals } from "./Totals.jsx";
 import { useWithdrawalColumns } from "./useWithdrawalColumns.jsx";
 import { useWithdrawalSelection } from "./useWithdrawalSelection.js";
+import { WithdrawalFilters } from "./WithdrawalFilters.jsx";
 import classes from "./Withdrawals.module.css";
 
 // A page is also the largest batch.
 const PAGE_SIZE = 50;
 const DEFAULT_FILTERS = { view: "open", operator: "", search: "" };
-
-function WithdrawalFilters({ filters, setFilters }) {
-  const { t } = useTranslation();
-  const operatorOptions = MOMO_OPERATORS.map((value) => ({
-    value,
-    label: MOMO_OPERATOR_NAMES[value],
-  }));
-  return (
-    <Group justify="space-between" gap="sm">
-      <FilterPills
-        label={t("withdrawals.operator")}
-        options={[{ value: "", label: t("common.all") }, ...operatorOptions]}
-        value={filters.operator}
-        onChange={(operator) => setFilters({ operator, search: "" })}
-      />
-      <Group gap="xs">
-        <NativeSelect
-          aria-label={t("withdrawals.view")}
-          data={WITHDRAWAL_VIEWS.map((value) => ({
-            value,
-            label: t(`withdrawals.views.${value}`),
-          }))}
-          value={filters.view}
-          onChange={({ target }) => setFilters({ view: target.value, search: "" })}
-        />
-        <SearchField
-          w={220}
-          label={t("withdrawals.search")}
-          value={filters.search}
-          onChange={(search) => setFilters({ ...DEFAULT_FILTERS, search }, { replace: true })}
-        />
-      </Group>
-    </Group>
-  );
-}
 
 export function WithdrawalsPage() {
   const { t } = useTranslation();
@@ -76,7 +35,10 @@ export function WithdrawalsPage() {
   const selection = useWithdrawalSelection(list.items);
   const columns = useWithdrawalColumns(selection);
   const [refusals, setRefusals] = useState([]);
-  const emptyKey = `withdrawals.empty.${search ? "search" : view}`;
+
+  // A search covers every withdrawal, so it and the other filters replace each other.
+  const applySearch = (text) => setFilters({ ...DEFAULT_FILTERS, search: text }, { replace: true });
+  const applyFilter = (changes) => setFilters({ ...changes, search: "" });
 
   // Claimed rows leave the "requested" view, and the reviewer's next step needs them on screen.
   function showClaimedRows() {
@@ -104,7 +66,7 @@ export function WithdrawalsPage() {
         />
       </div>
       <Totals summary={summary.data} />
-      <WithdrawalFilters filters={filters} setFilters={setFilters} />
+      <WithdrawalFilters filters={filters} onChange={applyFilter} onSearch={applySearch} />
       {summary.data?.openExports.map((openExport) => (
         <OpenExport
           key={openExport.id}
@@ -118,8 +80,7 @@ export function WithdrawalsPage() {
         columns={columns}
         empty={{
           icon: search ? mdiMagnify : mdiCashCheck,
-          title: t(`${emptyKey}.title`),
-          description: t(`${emptyKey}.description`),
+          keyPrefix: `withdrawals.empty.${search ? "search" : view}`,
         }}
       />
       {refusals.length > 0 && <RefusalDialog refusals={refusals} onClose={() => setRefusals([])} />}

@@ -3,8 +3,8 @@ import { useState } from "react";
 import { useSession } from "../../context/SessionContext.jsx";
 
 /**
- * Tracks which of `withdrawals` are ticked, and what each batch action applies to. It holds IDs, so a
- * refresh never adds a row to the selection, and drops those that a colleague has claimed.
+ * Tracks which of `withdrawals` are selected, and what each batch action applies to. It holds IDs, so
+ * a refresh never adds a row to the selection, and drops those that a colleague has claimed.
  */
 export function useWithdrawalSelection(withdrawals) {
   const { reviewer } = useSession();
@@ -18,7 +18,7 @@ export function useWithdrawalSelection(withdrawals) {
   const isEveryRowSelected =
     selectedRows.length > 0 && selectedRows.length === selectableRows.length;
 
-  // Without this, a row that a colleague claimed would come back ticked after a reassignment.
+  // Without this, a row that a colleague claimed would be selected again after a reassignment.
   const hasUnselectableId = withdrawals.some(
     (row) => selectedIds.includes(row.id) && !selectableRows.includes(row),
   );
