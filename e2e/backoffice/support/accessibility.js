@@ -11,7 +11,11 @@ function haveTransitionsEnded() {
 /** Fails when axe finds a serious or critical violation in the current state of `page`. */
 export async function assertAccessible(page) {
   await page.waitForFunction(haveTransitionsEnded);
-  const { violations } = await new AxeBuilder({ page }).analyze();
+  // The default mode opens a second page to merge the results of frames, and the app has none.
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ resultTypes: ["violations"] })
+    .analyze();
   const descriptions = violations
     .filter(({ impact }) => FAILING_IMPACTS.includes(impact))
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html} ${node.failureSummary}`));

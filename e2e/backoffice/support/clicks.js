@@ -3,6 +3,11 @@ export function clickButton(scope, name) {
   return scope.getByRole("button", { name, exact: true }).click();
 }
 
+export async function chooseMenuItem(page, menuButtonName, itemName) {
+  await page.getByRole("button", { name: menuButtonName }).click();
+  await page.getByRole("menuitem", { name: itemName }).click();
+}
+
 /** Runs `performTask` and returns the number of clicks that `page` received meanwhile. */
 export async function countClicks(page, performTask) {
   const counter = await page.evaluateHandle(() => {

@@ -5,10 +5,8 @@ import { sendInParallel } from "@kolikry/server/test/support/apiClient.js";
 import { createCourier } from "@kolikry/server/test/support/courierFixtures.js";
 import { suspendCourier } from "@kolikry/server/test/support/operationsFixtures.js";
 import { createAdministrator } from "@kolikry/server/test/support/reviewerFixtures.js";
-import { assertAccessible } from "./support/accessibility.js";
-import { setUpBackoffice } from "./support/setUpBackoffice.js";
-
-const { testServer, openPage } = setUpBackoffice();
+import { assertAccessible } from "../support/accessibility.js";
+import { openPage, testServer } from "../support/harness.js";
 
 /** Opens a log of one suspension by Hawa Sow, then `integrationCount` integrations by Alpha Bah. */
 async function openAuditLog({ integrationCount = 1 } = {}) {
@@ -32,6 +30,11 @@ describe("the audit log page", () => {
     const page = await openAuditLog();
 
     await getRow(page, /Courier suspended Mamadou Camara.*Hawa Sow 12:00 8 Jan 2027/).waitFor();
+  });
+
+  it("is accessible", async () => {
+    const page = await openAuditLog();
+
     await assertAccessible(page);
   });
 

@@ -16,13 +16,11 @@ import {
   createReviewer,
 } from "@kolikry/server/test/support/reviewerFixtures.js";
 import { waitUntil } from "@kolikry/server/test/support/waitUntil.js";
-import { assertAccessible } from "./support/accessibility.js";
-import { clickButton, countClicks } from "./support/clicks.js";
-import { typeAndPress, waitForFocus } from "./support/keyboard.js";
-import { triggerRefresh } from "./support/refresh.js";
-import { setUpBackoffice } from "./support/setUpBackoffice.js";
-
-const { testServer, openPage } = setUpBackoffice();
+import { assertAccessible } from "../support/accessibility.js";
+import { clickButton, countClicks } from "../support/clicks.js";
+import { openPage, openSecondPage, testServer } from "../support/harness.js";
+import { typeAndPress, waitForFocus } from "../support/keyboard.js";
+import { triggerRefresh } from "../support/refresh.js";
 
 async function createWithdrawals(withdrawalCount) {
   const merchant = await createMerchant(testServer);
@@ -74,9 +72,10 @@ describe("the withdrawals page", () => {
 
   it("lets one of two racing reviewers pay, and tells the other not to", async () => {
     await createWithdrawal(testServer);
-    const pages = await sendInParallel(2, async () =>
-      openPage("/withdrawals", await createReviewer(testServer)),
-    );
+    const pages = [
+      await openPage("/withdrawals", await createReviewer(testServer)),
+      await openSecondPage("/withdrawals", await createReviewer(testServer)),
+    ];
     const pausedRoutes = [];
     for (const page of pages) {
       await page.route("**/withdrawals/claim", (route) => pausedRoutes.push(route));
@@ -105,14 +104,28 @@ describe("the withdrawals page", () => {
     await page.getByRole("dialog").getByText("New number").waitFor();
   });
 
+  it("is accessible with a selected claim", async () => {
+    const page = await openOwnClaim({ number: "+224611000001" });
+    await getRowCheckbox(page).click();
+
+    await assertAccessible(page);
+  });
+
+  it("has an accessible confirmation", async () => {
+    const page = await openOwnClaim({ number: "+224611000001" });
+    await getRowCheckbox(page).click();
+    await clickButton(page, "Mark paid (1)");
+    await waitForFocus(page.getByLabel("Operator’s reference"));
+
+    await assertAccessible(page);
+  });
+
   it("pays by keyboard", async () => {
     const page = await openOwnClaim({ number: "+224611000001" });
 
     await getRowCheckbox(page).press("Space");
-    await assertAccessible(page);
     await page.getByRole("button", { name: "Mark paid (1)" }).press("Enter");
     await waitForFocus(page.getByLabel("Operator’s reference"));
-    await assertAccessible(page);
     await typeAndPress(page, "CI2701.A1", "Enter");
     await page.getByText("Everything is settled").waitFor();
 
@@ -210,7 +223,7 @@ describe("the withdrawals page", () => {
     await page.getByRole("row", { name: /Claimed by you.*May already be paid/ }).waitFor();
   });
 
-  it("does not tick again a row that a colleague claimed and then handed over", async () => {
+  it("does not reselect a row that a colleague claimed and then reassigned", async () => {
     const reviewer = await createReviewer(testServer);
     const colleague = await createAdministrator(testServer);
     const { id } = await createWithdrawal(testServer);

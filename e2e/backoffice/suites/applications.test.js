@@ -10,13 +10,12 @@ import {
 } from "@kolikry/server/test/support/courierFixtures.js";
 import { reviewApplication } from "@kolikry/server/test/support/operationsFixtures.js";
 import { createReviewer } from "@kolikry/server/test/support/reviewerFixtures.js";
-import { assertAccessible } from "./support/accessibility.js";
-import { clickButton, countClicks } from "./support/clicks.js";
-import { triggerRefresh } from "./support/refresh.js";
-import { setUpBackoffice } from "./support/setUpBackoffice.js";
+import { assertAccessible } from "../support/accessibility.js";
+import { clickButton, countClicks } from "../support/clicks.js";
+import { openPage, testServer } from "../support/harness.js";
+import { triggerRefresh } from "../support/refresh.js";
 
 const DOCUMENT_TITLES = ["ID document", "Registration and licence", "Photo"];
-const { testServer, openPage } = setUpBackoffice();
 
 function createApplicant(values) {
   return createCourier(testServer, { status: "pending", ...values });
@@ -59,17 +58,9 @@ describe("the applications page", () => {
     const page = await openApplications();
     const documentKeys = ["Tab", "Tab", "Enter", "Tab"]; // Past the photo, accept, past "Refuse".
     const reasonKeys = Array(6).fill("Tab"); // Past the field and its five suggestions.
+    const keys = [...DOCUMENT_TITLES.flatMap(() => documentKeys), ...reasonKeys, "Tab", "Enter"];
 
-    for (const key of [
-      ...documentKeys,
-      ...documentKeys,
-      ...documentKeys,
-      ...reasonKeys,
-      "Tab",
-      "Enter",
-    ]) {
-      await page.keyboard.press(key);
-    }
+    for (const key of keys) await page.keyboard.press(key);
 
     await page.getByText("Every application is reviewed").waitFor();
   });
@@ -81,13 +72,21 @@ describe("the applications page", () => {
     await acceptDocuments(page, DOCUMENT_TITLES.slice(0, 2));
     await clickButton(getDocumentCard(page, "Photo"), "Refuse");
     await clickButton(page, "Face hidden");
-    await assertAccessible(page);
     await clickButton(page, "Ask for a correction");
 
     await page.getByText("Every application is reviewed").waitFor();
     const { rejectionReason, documents } = await getProfile(applicant);
     assert.equal(rejectionReason, "Votre photo est à refaire.");
     assertFields(documents[2], { state: "refused", note: "Retirez le casque et les lunettes." });
+  });
+
+  it("is accessible with a refused document", async () => {
+    await createApplicant();
+    const page = await openApplications();
+    await acceptDocuments(page, ["ID document"]);
+    await clickButton(getDocumentCard(page, "Photo"), "Refuse");
+
+    await assertAccessible(page);
   });
 
   it("marks only the document that was replaced since the last verdict", async () => {
@@ -152,6 +151,13 @@ describe("the document viewer", () => {
     return { page, image: page.getByRole("dialog").getByRole("img", { name: "ID document" }) };
   }
 
+  it("is accessible", async () => {
+    const { page, image } = await openViewer();
+    await image.waitFor();
+
+    await assertAccessible(page);
+  });
+
   it("zooms in", async () => {
     const { page, image } = await openViewer();
     const { width: initialWidth } = await image.boundingBox();
@@ -159,7 +165,6 @@ describe("the document viewer", () => {
     await clickButton(page, "Zoom in");
 
     assert.equal(Math.round((await image.boundingBox()).width / initialWidth), 2);
-    await assertAccessible(page);
   });
 
   it("rotates", async () => {

@@ -13,11 +13,9 @@ import {
   createAdministrator,
   createReviewer,
 } from "@kolikry/server/test/support/reviewerFixtures.js";
-import { assertAccessible } from "./support/accessibility.js";
-import { clickButton } from "./support/clicks.js";
-import { setUpBackoffice } from "./support/setUpBackoffice.js";
-
-const { testServer, openPage } = setUpBackoffice();
+import { assertAccessible } from "../support/accessibility.js";
+import { clickButton } from "../support/clicks.js";
+import { openPage, testServer } from "../support/harness.js";
 
 async function openProfile({ id }) {
   return openPage(`/couriers/${id}`, await createAdministrator(testServer));
@@ -37,13 +35,21 @@ async function viewDocuments(page) {
 }
 
 describe("the couriers page", () => {
+  it("is accessible", async () => {
+    await createCourier(testServer);
+    await createCourier(testServer, { status: "draft" });
+    const page = await openPage("/couriers", await createReviewer(testServer));
+    await page.getByRole("table").waitFor();
+
+    await assertAccessible(page);
+  });
+
   it("finds a name typed without accents, and opens it by keyboard", async () => {
     await createCourier(testServer, { fullName: "Sékou Condé" });
     await createCourier(testServer, { status: "draft" });
     const page = await openPage("/couriers", await createReviewer(testServer));
     const otherCourierLink = page.getByRole("link", { name: "No name yet" });
     await otherCourierLink.waitFor();
-    await assertAccessible(page);
 
     await page.getByRole("searchbox").pressSequentially("CONDE sek");
     await otherCourierLink.waitFor({ state: "detached" });
@@ -103,6 +109,13 @@ describe("a courier's page", () => {
     assert.equal(entryIds.length, 2 * DOCUMENT_KINDS.length);
   });
 
+  it("is accessible with its documents", async () => {
+    const page = await openProfile(await createCourier(testServer));
+    await viewDocuments(page);
+
+    await assertAccessible(page);
+  });
+
   it("replaces a document with a PNG image", async () => {
     const courier = await createCourier(testServer);
     const { documents: initialDocuments } = await getProfile(courier);
@@ -114,8 +127,6 @@ describe("a courier's page", () => {
     };
     await clickButton(page, "Documents");
     const card = page.getByRole("group", { name: "Registration and licence" });
-    await card.waitFor();
-    await assertAccessible(page);
 
     await card.locator("input[type=file]").setInputFiles(file);
     await confirmDialog(page, "Replace");

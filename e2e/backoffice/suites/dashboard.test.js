@@ -8,27 +8,38 @@ import {
   settleWithdrawal,
 } from "@kolikry/server/test/support/operationsFixtures.js";
 import { createReviewer } from "@kolikry/server/test/support/reviewerFixtures.js";
-import { assertAccessible } from "./support/accessibility.js";
-import { setUpBackoffice } from "./support/setUpBackoffice.js";
+import { assertAccessible } from "../support/accessibility.js";
+import { openPage, testServer } from "../support/harness.js";
 
-const { testServer, openPage } = setUpBackoffice();
+function getPayoutChart(page) {
+  return page.getByRole("region", { name: "Payouts per day" });
+}
 
 describe("the dashboard", () => {
-  it("shows the age of the oldest application and today's payouts", async () => {
+  it("shows the age of the oldest application", async () => {
     await createCourier(testServer, { status: "pending" });
     await testServer.advanceClock(5 * HOUR_MS);
-    await settleWithdrawal(
-      testServer,
-      (await createWithdrawal(testServer, { amountGnf: 85_000 })).id,
-    );
 
     const page = await openPage("/", await createReviewer(testServer));
 
     await page.getByRole("link", { name: /Applications to review 1 Oldest: 5\sh/ }).waitFor();
-    await page
-      .getByRole("region", { name: "Payouts per day" })
+  });
+
+  it("shows today's payouts", async () => {
+    const { id } = await createWithdrawal(testServer, { amountGnf: 85_000 });
+    await settleWithdrawal(testServer, id);
+
+    const page = await openPage("/", await createReviewer(testServer));
+
+    await getPayoutChart(page)
       .getByText(/85\s000\sGNF today/)
       .waitFor();
+  });
+
+  it("is accessible", async () => {
+    const page = await openPage("/", await createReviewer(testServer));
+    await getPayoutChart(page).getByRole("application").waitFor();
+
     await assertAccessible(page);
   });
 

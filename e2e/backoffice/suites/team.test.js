@@ -9,11 +9,10 @@ import {
   createReviewer,
   getPasswordLink,
 } from "@kolikry/server/test/support/reviewerFixtures.js";
-import { assertAccessible } from "./support/accessibility.js";
-import { typeAndPress, waitForFocus } from "./support/keyboard.js";
-import { setUpBackoffice } from "./support/setUpBackoffice.js";
-
-const { testServer, openPage } = setUpBackoffice();
+import { assertAccessible } from "../support/accessibility.js";
+import { chooseMenuItem } from "../support/clicks.js";
+import { openPage, testServer } from "../support/harness.js";
+import { typeAndPress, waitForFocus } from "../support/keyboard.js";
 
 async function openTeamPage() {
   return openPage("/team", await createAdministrator(testServer));
@@ -26,12 +25,15 @@ async function inviteByKeyboard(page, email) {
   await typeAndPress(page, email, "Enter");
 }
 
-async function chooseMemberAction(page, memberName, name) {
-  await page.getByRole("button", { name: `Actions for ${memberName}` }).click();
-  await page.getByRole("menuitem", { name }).click();
-}
-
 describe("the team page", () => {
+  it("is accessible with an invited colleague", async () => {
+    const page = await openTeamPage();
+    await inviteByKeyboard(page, "fanta@kolikry.example");
+    await page.getByRole("row", { name: "Fanta Keïta" }).waitFor();
+
+    await assertAccessible(page);
+  });
+
   it("invites a colleague by keyboard", async () => {
     const page = await openTeamPage();
 
@@ -39,10 +41,9 @@ describe("the team page", () => {
 
     await page.getByRole("row", { name: /Fanta Keïta.*Reviewer Invited/ }).waitFor();
     assert.match(await getPasswordLink(testServer, "fanta@kolikry.example"), /set-password/);
-    await assertAccessible(page);
   });
 
-  it("says that an address already has an account", async () => {
+  it("says accessibly that an address already has an account", async () => {
     const { email } = await createReviewer(testServer);
     const page = await openTeamPage();
 
@@ -56,7 +57,7 @@ describe("the team page", () => {
     await claimWithdrawal(testServer, (await createWithdrawal(testServer)).id);
     const page = await openTeamPage();
 
-    await chooseMemberAction(page, "Hawa Sow", "Disable the account");
+    await chooseMenuItem(page, "Actions for Hawa Sow", "Disable the account");
     await page.getByText("This person has 1 claimed withdrawal.").waitFor();
     await page.getByRole("button", { name: "Disable the account" }).click();
 
@@ -66,7 +67,7 @@ describe("the team page", () => {
   it("explains why the last administrator keeps the role", async () => {
     const page = await openTeamPage();
 
-    await chooseMemberAction(page, "Alpha Bah", "Make reviewer");
+    await chooseMenuItem(page, "Actions for Alpha Bah", "Make reviewer");
     await page.getByRole("button", { name: "Make reviewer" }).click();
 
     await page.getByText("The team needs at least one active administrator.").waitFor();
@@ -74,7 +75,7 @@ describe("the team page", () => {
 
   it("returns the focus to a member's menu when its dialog closes", async () => {
     const page = await openTeamPage();
-    await chooseMemberAction(page, "Alpha Bah", "Make reviewer");
+    await chooseMenuItem(page, "Actions for Alpha Bah", "Make reviewer");
     await waitForFocus(page.getByRole("button", { name: "Close" }));
 
     await page.keyboard.press("Escape");

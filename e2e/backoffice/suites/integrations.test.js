@@ -12,12 +12,10 @@ import {
   sendCancellationWebhook,
   startWebhookReceiver,
 } from "@kolikry/server/test/support/webhookReceiver.js";
-import { assertAccessible } from "./support/accessibility.js";
-import { typeAndPress, waitForFocus } from "./support/keyboard.js";
-import { setUpBackoffice } from "./support/setUpBackoffice.js";
-
-// A failed job is expected here, and would be logged as an error.
-const { testServer, openPage } = setUpBackoffice({ environment: { LOG_LEVEL: "silent" } });
+import { assertAccessible } from "../support/accessibility.js";
+import { clickButton } from "../support/clicks.js";
+import { openPage, testServer } from "../support/harness.js";
+import { typeAndPress, waitForFocus } from "../support/keyboard.js";
 
 async function openIntegration(merchant) {
   return openPage(`/integrations/${merchant.id}`, await createAdministrator(testServer));
@@ -27,6 +25,17 @@ async function startReceiver(context) {
   const receiver = await startWebhookReceiver();
   context.after(receiver.close);
   return receiver;
+}
+
+/** Creates the merchant "Boutiques", whose one webhook message was answered with HTTP 503. */
+async function createFailingMerchant(context) {
+  context.mock.method(testServer.logger, "error", () => {}); // The failed job is expected.
+  const receiver = await startReceiver(context);
+  const merchant = await createMerchant(testServer);
+  await connectWebhook(testServer, merchant.id, receiver);
+  receiver.responseStatus = 503;
+  await sendCancellationWebhook(testServer, merchant);
+  return merchant;
 }
 
 async function copySecret(page) {
@@ -42,20 +51,26 @@ async function submitWebhookUrl(page, url) {
 }
 
 describe("the integrations pages", () => {
-  it("add a merchant system and hand over a working key, by keyboard", async () => {
+  it("add a merchant system and show a working key, by keyboard", async () => {
     const page = await openPage("/integrations", await createAdministrator(testServer));
     await page.getByRole("button", { name: "Add an integration" }).press("Enter");
     await waitForFocus(page.getByLabel("Name of the merchant system"));
     await typeAndPress(page, "Pharmacies", "Enter");
     await page.getByRole("button", { name: "Create a key" }).press("Enter");
-    await page.getByText("it will never be shown again").waitFor();
-    await assertAccessible(page);
 
     const delivery = await postDelivery(testServer, {
       merchant: { apiKey: await copySecret(page) },
     });
 
     assert.equal(delivery.state, "open");
+  });
+
+  it("are accessible with a new key on screen", async () => {
+    const page = await openIntegration(await createMerchant(testServer));
+    await clickButton(page, "Create a key");
+    await page.getByText("it will never be shown again").waitFor();
+
+    await assertAccessible(page);
   });
 
   it("revoke a key after a confirmation", async () => {
@@ -72,7 +87,7 @@ describe("the integrations pages", () => {
     );
   });
 
-  it("set a webhook and hand over the secret that verifies its messages", async (context) => {
+  it("set a webhook and show the secret that verifies its messages", async (context) => {
     const receiver = await startReceiver(context);
     const merchant = await createMerchant(testServer);
     const page = await openIntegration(merchant);
@@ -91,21 +106,32 @@ describe("the integrations pages", () => {
 
     await page.getByRole("alert").getByText("Enter a public address").waitFor();
   });
+});
 
-  it("show a failed message and resend it", async (context) => {
-    const receiver = await startReceiver(context);
-    const merchant = await createMerchant(testServer);
-    await connectWebhook(testServer, merchant.id, receiver);
-    receiver.responseStatus = 503;
-    await sendCancellationWebhook(testServer, merchant);
+describe("a failed webhook message", () => {
+  it("is counted accessibly in the list of integrations", async (context) => {
+    await createFailingMerchant(context);
+
     const page = await openPage("/integrations", await createAdministrator(testServer));
+
     await page.getByRole("row", { name: /Boutiques.*1 failure/ }).waitFor();
     await assertAccessible(page);
+  });
+
+  it("is explained accessibly on the page of its integration", async (context) => {
+    await createFailingMerchant(context);
+    const page = await openPage("/integrations", await createAdministrator(testServer));
+
     await page.getByRole("link", { name: "Boutiques" }).click();
+
     await page.getByRole("row", { name: /Cancelled.*Answered HTTP 503/ }).waitFor();
     await assertAccessible(page);
+  });
 
-    await page.getByRole("button", { name: "Resend all" }).click();
+  it("is resent on request", async (context) => {
+    const page = await openIntegration(await createFailingMerchant(context));
+
+    await clickButton(page, "Resend all");
 
     await page.getByText("1 message is being resent.").waitFor();
   });
