@@ -27,8 +27,10 @@ const bodyAjv = createAjv({ coerceTypes: false });
 // "1e999" is coerced to Infinity, for which strictNumbers would skip `minimum` and `maximum`.
 const stringAjv = createAjv({ coerceTypes: true, strictNumbers: false });
 
+/** Ajv compiles and caches `schema` at its first use, which keeps that cost out of start-up. */
 export function compileValidator({ schema, httpPart }) {
-  return (httpPart === "body" ? bodyAjv : stringAjv).compile(schema);
+  const ajv = httpPart === "body" ? bodyAjv : stringAjv;
+  return (value) => ajv.validate(schema, value) || { error: ajv.errors };
 }
 
 /** Replaces the messages of Ajv that do not say what is expected. */
