@@ -7,9 +7,11 @@ import FakeTimers from "@sinonjs/fake-timers";
 import { createUnauthenticatedSocketTracker } from "../src/events/unauthenticatedSockets.js";
 
 let timers;
+let trackSocket;
 
 beforeEach(() => {
   timers = FakeTimers.install({ toFake: ["setTimeout", "clearTimeout"] });
+  trackSocket = createUnauthenticatedSocketTracker();
 });
 afterEach(() => timers.uninstall());
 
@@ -17,7 +19,6 @@ function createTrackedSocket() {
   const socket = new EventEmitter();
   socket.closeCode = null;
   socket.close = (code) => (socket.closeCode = code);
-  const trackSocket = createUnauthenticatedSocketTracker();
   trackSocket(socket);
   return socket;
 }
@@ -38,5 +39,14 @@ describe("the timeout of the first frame", () => {
     timers.tick(10 * SECOND_MS);
 
     assert.equal(socket.closeCode, null);
+  });
+});
+
+describe("the limit of 2000 sockets without a first frame", () => {
+  it("closes only the oldest, with 1013, when another opens", () => {
+    const [oldestSocket, ...otherSockets] = Array.from({ length: 2001 }, createTrackedSocket);
+
+    assert.equal(oldestSocket.closeCode, 1013);
+    assert.equal(otherSockets.filter(({ closeCode }) => closeCode !== null).length, 0);
   });
 });
