@@ -18,9 +18,8 @@ export function createUploads({ device: { photos, storage }, api, courier }) {
   const getFiles = () => fileStore.getState().files;
 
   function setFile(kind, file) {
-    const previousUri = getFiles()[kind]?.uri;
-    if (previousUri && previousUri !== file?.uri) photos.deletePhoto(previousUri);
     const { [kind]: previousFile, ...otherFiles } = getFiles();
+    if (previousFile && previousFile.uri !== file?.uri) photos.deletePhoto(previousFile.uri);
     fileStore.setState({ files: file ? { ...otherFiles, [kind]: file } : otherFiles });
   }
 

@@ -3,8 +3,8 @@ import { DeviceEventEmitter, Platform, Text } from "react-native";
 import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area-context";
 import { ScreenArea } from "../../components/ScreenArea.js";
 import { renderWithServices } from "../support/renderWithServices.js";
+import { setConnected } from "../support/systemEvents.js";
 import { performAction } from "../support/userActions.js";
-import { setConnected } from "../support/workActions.js";
 
 function Insets() {
   const { top, bottom } = useSafeAreaInsets();

@@ -2,9 +2,9 @@ import { SECOND_MS } from "@kolikry/domain";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { buildCourier, buildDelivery } from "../support/fixtures.js";
 import { pressAfterTapGuard } from "../support/pressAfterTapGuard.js";
+import { getButton, getMapProps } from "../support/queries.js";
 import { renderApp } from "../support/renderApp.js";
-import { getButton } from "../support/userActions.js";
-import { advanceTime, getMapProps, setConnected } from "../support/workActions.js";
+import { advanceTime, setConnected } from "../support/systemEvents.js";
 
 const DOUBLE_TAP_INTERVAL_MS = 250;
 

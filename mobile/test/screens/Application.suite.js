@@ -2,15 +2,15 @@ import { addDays, DAY_MS, DOCUMENT_KINDS, MAX_NAME_LENGTH, toConakryDate } from 
 import { fireEvent, screen } from "@testing-library/react-native";
 import { Keyboard } from "react-native";
 import { buildCourier, buildDocument, buildDraftCourier } from "../support/fixtures.js";
+import { getButton } from "../support/queries.js";
 import { renderApp } from "../support/renderApp.js";
+import { testOnAndroid } from "../support/testOnAndroid.js";
 import {
   enterText,
-  getButton,
   performAction,
   pressButton,
   pressControl,
   pressHardwareBack,
-  testOnAndroid,
 } from "../support/userActions.js";
 
 const UPLOAD_ROUTE = "POST /documents";
@@ -95,11 +95,20 @@ describe("the form", () => {
     expectStep(2);
   });
 
-  test("the picked expiry date is shown and saved unchanged", async () => {
-    const { server } = await renderStep(2);
+  test("the picked expiry date is shown", async () => {
+    await renderStep(2);
+
     await pickExpiryDate("2090-01-01");
+
     expect(getButton("Licence expiry date")).toHaveAccessibilityValue({ text: "1 January 2090" });
+  });
+
+  test("the picked expiry date is saved unchanged", async () => {
+    const { server } = await renderStep(2);
+
+    await pickExpiryDate("2090-01-01");
     await pressButton("Continue");
+
     expect(server.state.courier.licenceExpiry).toBe("2090-01-01");
   });
 

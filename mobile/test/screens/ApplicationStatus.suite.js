@@ -1,10 +1,10 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { RefreshControl } from "react-native";
 import { buildCourier, buildDocument } from "../support/fixtures.js";
+import { getButton } from "../support/queries.js";
 import { renderApp } from "../support/renderApp.js";
 import {
   finishTransitions,
-  getButton,
   performAction,
   pressButton,
   pressControl,

@@ -2,9 +2,10 @@ import { formatShortId } from "@kolikry/domain";
 import { act, screen } from "@testing-library/react-native";
 import { buildCourier, buildDelivery, buildWallet } from "../support/fixtures.js";
 import { pressAfterTapGuard } from "../support/pressAfterTapGuard.js";
+import { getMapProps } from "../support/queries.js";
 import { renderApp } from "../support/renderApp.js";
+import { setConnected } from "../support/systemEvents.js";
 import { finishTransitions } from "../support/userActions.js";
-import { getMapProps, setConnected } from "../support/workActions.js";
 
 function renderDelivery(state) {
   return renderApp({

@@ -3,8 +3,9 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { Refusal, ROUTE_HANDLERS } from "../support/fakeRoutes.js";
 import { buildCourier, buildDelivery } from "../support/fixtures.js";
 import { getList, pullToRefresh } from "../support/listActions.js";
+import { getButton } from "../support/queries.js";
 import { renderApp } from "../support/renderApp.js";
-import { getButton, performAction, pressButton, pressControl } from "../support/userActions.js";
+import { performAction, pressButton, pressControl } from "../support/userActions.js";
 
 const ROUTE = "GET /deliveries";
 const MERCHANT_NAME = "Pharmacie du Rond-point";

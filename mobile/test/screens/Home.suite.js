@@ -3,9 +3,10 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
 import { buildCourier, buildWallet } from "../support/fixtures.js";
 import { pressAfterTapGuard } from "../support/pressAfterTapGuard.js";
+import { getMapProps } from "../support/queries.js";
 import { renderApp } from "../support/renderApp.js";
+import { setConnected } from "../support/systemEvents.js";
 import { pressControl } from "../support/userActions.js";
-import { getMapProps, setConnected } from "../support/workActions.js";
 
 const KIPE = { lat: 9.6005, lon: -13.6521 };
 

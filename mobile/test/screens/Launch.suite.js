@@ -1,9 +1,11 @@
 import { screen } from "@testing-library/react-native";
 import { BackHandler } from "react-native";
 import { buildCourier, buildDelivery } from "../support/fixtures.js";
+import { getButton } from "../support/queries.js";
 import { renderApp } from "../support/renderApp.js";
-import { getButton, pressHardwareBack, testOnAndroid } from "../support/userActions.js";
-import { setConnected } from "../support/workActions.js";
+import { setConnected } from "../support/systemEvents.js";
+import { testOnAndroid } from "../support/testOnAndroid.js";
+import { pressHardwareBack } from "../support/userActions.js";
 
 beforeEach(() => jest.useFakeTimers());
 

@@ -4,9 +4,10 @@ import { AccessibilityInfo, Modal } from "react-native";
 import { COLORS } from "../../constants/theme.js";
 import { buildCourier, buildOffer } from "../support/fixtures.js";
 import { pressAfterTapGuard } from "../support/pressAfterTapGuard.js";
+import { getButton, getMapProps } from "../support/queries.js";
 import { renderApp } from "../support/renderApp.js";
-import { getButton } from "../support/userActions.js";
-import { advanceTime, getMapProps } from "../support/workActions.js";
+import { advanceTime } from "../support/systemEvents.js";
+import { finishTransitions } from "../support/userActions.js";
 
 const ACCEPT_ROUTE = "POST /offers/:id/accept";
 const DECLINE_ROUTE = "POST /offers/:id/decline";
@@ -52,13 +53,23 @@ describe("an offer", () => {
     ]);
   });
 
-  test("says that it has expired, and then closes by itself", async () => {
+  test("says that it has expired", async () => {
+    await renderOffer();
+
+    await advanceTime(OFFER_TIMEOUT_MS);
+
+    expect(screen.getByText("Offer expired")).toBeOnTheScreen();
+  });
+
+  test("closes by itself after it has expired", async () => {
     await renderOffer();
     await advanceTime(OFFER_TIMEOUT_MS);
-    expect(screen.getByText("Offer expired")).toBeOnTheScreen();
+    const message = screen.getByText("Offer expired");
+
     await advanceTime(3 * SECOND_MS);
-    await advanceTime(SECOND_MS);
-    expect(screen.queryByText("Offer expired")).toBeNull();
+    await finishTransitions();
+
+    expect(message).not.toBeOnTheScreen();
   });
 });
 
@@ -107,11 +118,20 @@ describe("answering", () => {
     expect(await screen.findByText("Arrived at pickup")).toBeOnTheScreen();
   });
 
-  test("Decline tells the server and closes the sheet", async () => {
+  test("Decline is sent to the server", async () => {
     const { server } = await renderOffer();
+
     await pressAfterTapGuard("Decline");
-    await advanceTime(SECOND_MS);
+
     expect(server.getRequests(DECLINE_ROUTE)).toHaveLength(1);
+  });
+
+  test("Decline closes the sheet", async () => {
+    await renderOffer();
+
+    await pressAfterTapGuard("Decline");
+    await finishTransitions();
+
     expect(screen.queryByRole("timer")).toBeNull();
   });
 

@@ -5,8 +5,9 @@ import {
   buildWallet,
   buildWithdrawal,
 } from "../support/fixtures.js";
+import { getButton } from "../support/queries.js";
 import { renderApp } from "../support/renderApp.js";
-import { enterText, getButton, pressButton, pressControl } from "../support/userActions.js";
+import { enterText, pressButton, pressControl } from "../support/userActions.js";
 
 const DELETE_ROUTE = "DELETE /courier";
 const SIGN_OUT_ROUTE = "DELETE /auth/session";

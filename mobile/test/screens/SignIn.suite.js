@@ -2,15 +2,10 @@ import { CODE_RESEND_DELAY_MS } from "@kolikry/domain";
 import { screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
 import { buildDraftCourier, VALID_CODE } from "../support/fixtures.js";
+import { getButton } from "../support/queries.js";
 import { renderApp } from "../support/renderApp.js";
-import {
-  enterText,
-  getButton,
-  performAction,
-  pressButton,
-  pressControl,
-} from "../support/userActions.js";
-import { advanceTime } from "../support/workActions.js";
+import { advanceTime } from "../support/systemEvents.js";
+import { enterText, performAction, pressButton, pressControl } from "../support/userActions.js";
 
 const CODE_ROUTE = "POST /auth/code";
 const VERIFY_ROUTE = "POST /auth/verify";

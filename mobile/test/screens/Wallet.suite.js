@@ -8,9 +8,10 @@ import {
   buildWithdrawal,
 } from "../support/fixtures.js";
 import { getList, pullToRefresh } from "../support/listActions.js";
+import { getButton } from "../support/queries.js";
 import { renderApp } from "../support/renderApp.js";
-import { getButton, performAction, pressButton, pressControl } from "../support/userActions.js";
-import { setConnected } from "../support/workActions.js";
+import { setConnected } from "../support/systemEvents.js";
+import { performAction, pressButton, pressControl } from "../support/userActions.js";
 
 const NOW = "2027-01-08T14:30:00.000Z";
 const YESTERDAY = "2027-01-07T09:15:00.000Z";

@@ -1,11 +1,11 @@
 import { screen } from "@testing-library/react-native";
 import { buildWallet, buildWithdrawal } from "../support/fixtures.js";
 import { pressAfterTapGuard } from "../support/pressAfterTapGuard.js";
+import { getButton } from "../support/queries.js";
 import { renderApp } from "../support/renderApp.js";
 import {
   enterText,
   finishTransitions,
-  getButton,
   performAction,
   pressButton,
   pressControl,

@@ -1,16 +1,9 @@
 import { OFFER_TIMEOUT_MS, POSITION_TIMEOUT_MS } from "@kolikry/domain";
 import { buildCourier, buildDelivery, buildOffer } from "../support/fixtures.js";
 import { keepComposerOpen } from "../support/keepComposerOpen.js";
-import { flushPromises, startServices } from "../support/startServices.js";
+import { flushPromises, startServices, startShift } from "../support/startServices.js";
 
 jest.useFakeTimers();
-
-async function startShift() {
-  const context = await startServices();
-  await context.services.shift.goOnline();
-  await flushPromises();
-  return context;
-}
 
 test("an offer rings until it is answered", async () => {
   const { server, device, services } = await startShift();

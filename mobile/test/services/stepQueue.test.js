@@ -98,14 +98,23 @@ test("a failing step is retried with backoff", async () => {
   expect(getSentSteps(server).length).toBeLessThanOrEqual(14);
 });
 
-test("a refusal ends the retries and restores the server's state", async () => {
-  const { server, services, submitStep } = await startDelivery("accepted");
+test("a refused step is not retried", async () => {
+  const { server, submitStep } = await startDelivery("accepted");
   server.refuseRequests(STEP_ROUTE, "invalid_step");
 
   await submitStep("at_pickup");
   await jest.advanceTimersByTimeAsync(MINUTE_MS);
 
   expect(getSentSteps(server)).toEqual(["at_pickup"]);
+});
+
+test("a refused step restores the server's state", async () => {
+  const { server, services, submitStep } = await startDelivery("accepted");
+  server.refuseRequests(STEP_ROUTE, "invalid_step");
+
+  await submitStep("at_pickup");
+  await flushPromises();
+
   expect(getDelivery(services).state).toBe("accepted");
 });
 

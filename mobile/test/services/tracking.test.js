@@ -6,18 +6,11 @@ import {
   SECOND_MS,
 } from "@kolikry/domain";
 import { buildCourier, buildDelivery, buildOffer } from "../support/fixtures.js";
-import { flushPromises, startServices } from "../support/startServices.js";
+import { flushPromises, startServices, startShift } from "../support/startServices.js";
 
 jest.useFakeTimers();
 
 const countReports = (server) => server.getRequests("POST /position").length;
-
-async function startShift(options) {
-  const context = await startServices(options);
-  await context.services.shift.goOnline();
-  await flushPromises();
-  return context;
-}
 
 /** Delivers a fix after `delayMs` without firing any timer, as a locked Android phone does. */
 function runLocationTask(services, delayMs) {

@@ -142,28 +142,6 @@ test("a photo is recovered after a double tap, whose second request Android canc
   expect(getUploadedKinds(await relaunchServices())).toEqual(["selfie"]);
 });
 
-test("the form is restored as typed after the app was killed", async () => {
-  const { services, relaunchServices } = await startApplication();
-  const draft = { values: { fullName: "Mamadou", momoNumber: "622 1" }, stepIndex: 2 };
-  services.application.saveDraft(draft);
-  await flushPromises();
-
-  expect((await relaunchServices()).application.getDraft()).toEqual(draft);
-});
-
-test("the stored form is erased by a submission whose response is lost", async () => {
-  const { server, services } = await startApplication();
-  services.application.saveDraft({ values: { fullName: "Mamadou" }, stepIndex: 2 });
-  server.loseResponses("POST /courier/submit");
-
-  await expect(services.application.submitApplication({})).rejects.toMatchObject({
-    code: "timeout",
-  });
-  await flushPromises();
-
-  expect(services.application.getDraft()).toBeNull();
-});
-
 test("submitting the application deletes the photos from the phone", async () => {
   const { device, services, pickPhoto } = await startApplication();
   await pickPhoto("id_card");

@@ -28,7 +28,10 @@ function createFakeAppState() {
   return {
     subscribe,
     isActive: () => isActive,
-    setActive: (value) => emitValue((isActive = value)),
+    setActive(value) {
+      isActive = value;
+      emitValue(value);
+    },
   };
 }
 
@@ -38,7 +41,10 @@ function createFakeNetwork() {
     hasSignal: true,
     subscribe,
     isConnected: async () => network.hasSignal,
-    setConnected: (value) => emitValue((network.hasSignal = value)),
+    setConnected(isConnected) {
+      network.hasSignal = isConnected;
+      emitValue(isConnected);
+    },
   };
   return network;
 }
@@ -51,7 +57,10 @@ function createFakeLocation() {
     lastKnownPosition: null,
     canRunInBackground: true,
     isRunningInBackground: false,
-    moveTo: (position) => emitValue((location.position = position)),
+    moveTo(position) {
+      location.position = position;
+      emitValue(position);
+    },
     requestAccess: async () => location.problem,
     checkAccess: async () => location.problem,
     getLastKnownPosition: async () => location.lastKnownPosition,
@@ -151,12 +160,7 @@ function createFakeFeedback() {
     stopRinging: () => (ringer.isRinging = false),
   };
   const display = { isKeptAwake: false, setKeepAwake: (value) => (display.isKeptAwake = value) };
-  const haptics = {
-    played: [],
-    playTap: () => void haptics.played.push("tap"),
-    playSuccess: () => void haptics.played.push("success"),
-    playError: () => void haptics.played.push("error"),
-  };
+  const haptics = { playTap() {}, playSuccess() {}, playError() {} };
   return { ringer, display, haptics };
 }
 

@@ -22,7 +22,9 @@ export function createFakeSockets(state) {
     }
 
     async send(text) {
-      const { type, token } = await JSON.parse(text);
+      // A real socket never replies before `send` has returned.
+      await Promise.resolve();
+      const { type, token } = JSON.parse(text);
       if (type === "ping") {
         if (openSockets.has(this)) this.receiveFrame({ type: "pong" });
       } else if (token === state.token) {

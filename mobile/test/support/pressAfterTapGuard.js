@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { StyleSheet } from "react-native";
+import { getButton } from "./queries.js";
 
 const TAP_GUARD_TIMEOUT_MS = 10_000;
 
@@ -11,11 +12,10 @@ function isGuarded(element) {
 
 /** Waits until the button called `name` is shown and no TapGuard blocks it, and presses it. */
 export async function pressAfterTapGuard(name) {
-  const getButton = () => screen.getByRole("button", { name });
-  await waitFor(() => expect(isGuarded(getButton())).toBe(false), {
+  await waitFor(() => expect(isGuarded(getButton(name))).toBe(false), {
     timeout: TAP_GUARD_TIMEOUT_MS,
     interval: 200,
   });
   // `fireEvent` returns the handler's promise, which may wait for a confirmation.
-  await act(async () => void fireEvent.press(getButton()));
+  await act(async () => void fireEvent.press(getButton(name)));
 }

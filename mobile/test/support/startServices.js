@@ -59,3 +59,11 @@ export async function startServices(options = {}) {
 
   return { server, device, services, relaunchServices };
 }
+
+/** Starts the services with `options`, and sets the courier online. */
+export async function startShift(options) {
+  const context = await startServices(options);
+  await context.services.shift.goOnline();
+  await flushPromises();
+  return context;
+}

@@ -1,13 +1,11 @@
 // These helpers need fake timers.
 import { act, fireEvent, screen } from "@testing-library/react-native";
-import { DeviceEventEmitter, Platform } from "react-native";
+import { DeviceEventEmitter } from "react-native";
 import { flushPromises } from "./startServices.js";
-import { advanceTime } from "./workActions.js";
+import { advanceTime } from "./systemEvents.js";
 
 const TRANSITION_TIMEOUT_MS = 250;
 const MAX_CHAINED_TRANSITIONS = 3;
-
-export const getButton = (name) => screen.getByRole("button", { name });
 
 /** Finishes chained transitions, such as one sheet closing and the next one opening. */
 export async function finishTransitions() {
@@ -38,9 +36,4 @@ export function enterText(label, text) {
 
 export function pressHardwareBack() {
   return performAction(() => DeviceEventEmitter.emit("hardwareBackPress"));
-}
-
-/** Defines a test in the Android project only. */
-export function testOnAndroid(name, callback) {
-  if (Platform.OS === "android") test(name, callback);
 }

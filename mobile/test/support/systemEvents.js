@@ -1,4 +1,4 @@
-import { act, screen } from "@testing-library/react-native";
+import { act } from "@testing-library/react-native";
 
 /** Needs fake timers. */
 export function advanceTime(durationMs) {
@@ -10,9 +10,4 @@ export function setConnected({ server, device }, isConnected) {
     server.setReachable(isConnected);
     device.network.setConnected(isConnected);
   });
-}
-
-/** Returns the props of the topmost map. */
-export function getMapProps() {
-  return screen.getAllByTestId("map").at(-1).props;
 }
