@@ -31,6 +31,13 @@ export function drawLogo({ color, scale = 1, backgroundColor }) {
   );
 }
 
+/** Draws the logo with an opaque white letter, for light and dark backgrounds alike. */
+export function drawOpaqueLogo() {
+  return createDocument(
+    `<circle cx="50" cy="50" r="40" fill="#FFF"/><path fill="${COLORS.brand}" fill-rule="evenodd" d="${LOGO_OUTLINE}${LOGO_LETTER}"/>`,
+  );
+}
+
 /** Draws the map marker of `kind`: a disc with a white border, and room for its shadow. */
 export function drawMarker(kind) {
   const { color, borderWidth, iconPath = "" } = MARKER_DESIGNS[kind];

@@ -1,12 +1,13 @@
-// Regenerates mobile/assets/ and logo.svg. Run it with `npm run assets -w @kolikry/dev`.
+// Regenerates mobile/assets/ and the back office's logo: `npm run assets -w @kolikry/dev`.
 import { writeFile } from "node:fs/promises";
 import { MARKER_SIZES } from "@kolikry/mobile/constants/map.js";
 import { COLORS } from "@kolikry/mobile/constants/theme.js";
 import sharp from "sharp";
-import { drawLogo, drawMarker } from "./drawings.js";
+import { drawLogo, drawMarker, drawOpaqueLogo } from "./drawings.js";
 import { synthesizeOfferSound } from "./offerSound.js";
 
 const OUTPUT_DIRECTORY = new URL("../../mobile/assets/", import.meta.url);
+const BACKOFFICE_LOGO_FILE = new URL("../../backoffice/src/assets/logo.svg", import.meta.url);
 const PIXEL_RATIOS = [1, 2, 3];
 
 const ICONS = [
@@ -34,4 +35,4 @@ for (const [kind, size] of Object.entries(MARKER_SIZES)) {
 }
 
 await writeFile(new URL("offer.wav", OUTPUT_DIRECTORY), synthesizeOfferSound());
-await writeFile(new URL("logo.svg", import.meta.url), drawLogo({ color: COLORS.brand }));
+await writeFile(BACKOFFICE_LOGO_FILE, drawOpaqueLogo());
