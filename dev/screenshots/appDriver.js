@@ -34,7 +34,7 @@ function createUserActions(page) {
 function createNetworkActions(page) {
   return {
     setOffline: (isOffline) => page.context().setOffline(isOffline),
-    holdRequests: (urlPattern) => page.route(urlPattern, () => {}),
+    stallRequests: (urlPattern) => page.route(urlPattern, () => {}),
     refuseRequests: (urlPattern, code, details) =>
       page.route(urlPattern, (route) =>
         route.fulfill({ status: ERROR_STATUSES[code], json: { code, message: code, ...details } }),

@@ -19,7 +19,7 @@ export const STATUS_BAR_CSS = `html::after {
   mask: url("data:image/svg+xml,${encodeURIComponent(STATUS_BAR_SVG)}");
 }`;
 
-// As on a phone, text follows the font scale but icons do not, and nothing has a focus ring.
+// As on a phone, text follows the font scale but icons do not.
 function createPhoneCss(fontScale) {
   return `
     body { text-size-adjust: ${fontScale * 100}%; }

@@ -25,7 +25,7 @@ async function pickDateRange({ app, page, t }, range) {
 export default {
   async "history-first-load"({ app, t }) {
     await app.signIn(await app.createCourier());
-    await app.holdRequests(FIRST_PAGE_URL);
+    await app.stallRequests(FIRST_PAGE_URL);
     await app.press(t("common.tabs.history"));
     await app.saveScreenshot("history-loading");
 
@@ -46,7 +46,7 @@ export default {
 
   async "history-filled"(context) {
     const { app, page, t } = context;
-    await app.holdRequests(NEXT_PAGE_URL);
+    await app.stallRequests(NEXT_PAGE_URL);
     await openFilledHistory(context);
     await app.saveScreenshot("history-filled");
 

@@ -16,13 +16,13 @@ function updateDevice({ page }, adapterName, values) {
   );
 }
 
-async function saveNotice({ app, t }, code) {
+async function captureNotice({ app, t }, code) {
   await app.waitForText(t(`home.notices.${code}.title`));
   await app.saveScreenshot(`home-${code.replaceAll("_", "-")}`);
 }
 
-function getDateIn({ server }, dayCount) {
-  return addDays(toConakryDate(server.clock.now()), dayCount);
+function getDateFromToday({ server }, offsetDays) {
+  return addDays(toConakryDate(server.clock.now()), offsetDays);
 }
 
 export default {
@@ -39,7 +39,7 @@ export default {
 
   async "home-locating"(context) {
     const { app, page, t } = context;
-    await app.holdRequests("**/wallet");
+    await app.stallRequests("**/wallet");
     await openHome(context);
     await page.evaluate(() => {
       window.device.location.getCurrentPosition = () => new Promise(() => {});
@@ -65,7 +65,7 @@ export default {
     for (const problem of ["location_denied", "location_approximate", "location_disabled", null]) {
       await updateDevice(context, "location", { problem });
       await app.press(t("home.switchLabel"));
-      await saveNotice(context, problem ?? "location_unavailable");
+      await captureNotice(context, problem ?? "location_unavailable");
     }
   },
 
@@ -74,13 +74,13 @@ export default {
     await openHome(context);
     await updateDevice(context, "location", { canRunInBackground: false });
     await goOnline(context);
-    await saveNotice(context, "foreground_only");
+    await captureNotice(context, "foreground_only");
     await updateDevice(context, "location", { problem: "location_disabled" });
     await app.advanceClocks(POSITION_INTERVAL_MS);
     await app.waitForText(t("home.status.untracked.title"));
     await app.saveScreenshot("home-position-lost");
     await app.advanceClocks(POSITION_TIMEOUT_MS + SECOND_MS);
-    await saveNotice(context, "position_timeout");
+    await captureNotice(context, "position_timeout");
     await app.press(t("home.actions.openBatteryGuide"));
     await app.saveScreenshot("home-battery-guide");
   },
@@ -89,32 +89,32 @@ export default {
     await openHome(context);
     await updateDevice(context, "notifications", { isAllowed: false });
     await goOnline(context);
-    await saveNotice(context, "notifications_blocked");
+    await captureNotice(context, "notifications_blocked");
   },
 
   async "home-under-review"(context) {
     const { app, t } = context;
     await app.signIn(await app.createCourier({ status: "pending" }));
     await app.press(t("applicationStatus.pending.action"));
-    await saveNotice(context, "pending");
+    await captureNotice(context, "pending");
     await app.press(t("home.switchLabel"));
-    await saveNotice(context, "not_approved");
+    await captureNotice(context, "not_approved");
   },
 
   async "home-suspended"(context) {
     const courier = await openHome(context);
     await suspendCourier(context.server, courier.id);
-    await saveNotice(context, "suspended");
+    await captureNotice(context, "suspended");
   },
 
   async "home-licence-expiring"(context) {
-    await openHome(context, { licenceExpiry: getDateIn(context, 12) });
-    await saveNotice(context, "licence_expiring");
+    await openHome(context, { licenceExpiry: getDateFromToday(context, 12) });
+    await captureNotice(context, "licence_expiring");
   },
 
   async "home-licence-expired"(context) {
     const { app } = context;
-    await app.signIn(await app.createCourier({ licenceExpiry: getDateIn(context, -3) }));
-    await saveNotice(context, "licence_expired");
+    await app.signIn(await app.createCourier({ licenceExpiry: getDateFromToday(context, -3) }));
+    await captureNotice(context, "licence_expired");
   },
 };

@@ -12,9 +12,9 @@ async function pausePageClock({ page }) {
   await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 2 * SECOND_MS);
 }
 
-async function saveEndedOffer({ app, page, t }, status) {
+async function captureEndedOffer({ app, page, t }, status) {
   await app.waitForText(t(`offer.${status}.title`));
-  // The map learns its new height from a timer.
+  // The map's onLayout event is dispatched by a timer.
   await page.clock.runFor(SECOND_MS);
   await app.saveScreenshot(`offer-${status}`);
 }
@@ -25,12 +25,12 @@ export default {
     await openOffer(context);
     await app.saveScreenshot("offer");
     await app.advanceClocks(19 * SECOND_MS);
-    // The ring takes one second to catch up with the clock.
+    // The countdown ring animates to its new value in one second.
     await context.page.waitForTimeout(SECOND_MS);
     await app.saveScreenshot("offer-last-seconds");
     await pausePageClock(context);
     await context.server.advanceClock(11 * SECOND_MS);
-    await saveEndedOffer(context, "expired");
+    await captureEndedOffer(context, "expired");
   },
 
   async "offer-accepting"(context) {
@@ -40,7 +40,7 @@ export default {
     await app.press(t("offer.accept"));
     await app.waitForText(t("errors.internal_error"));
     await app.saveScreenshot("offer-error");
-    await app.holdRequests(ACCEPT_URL);
+    await app.stallRequests(ACCEPT_URL);
     await app.press(t("offer.accept"));
     await app.saveScreenshot("offer-accepting");
   },
@@ -52,6 +52,6 @@ export default {
     await context.page.getByRole("button", { name: t("offer.accept") }).click({ trial: true });
     await pausePageClock(context);
     await app.press(t("offer.accept"));
-    await saveEndedOffer(context, "taken");
+    await captureEndedOffer(context, "taken");
   },
 };

@@ -12,7 +12,7 @@ async function openProfile({ app, t }, courier) {
   await app.press(t("common.tabs.profile"));
 }
 
-async function saveDeletionRefusal({ app, t }, courier, name) {
+async function captureDeletionRefusal({ app, t }, courier, name) {
   await openProfile({ app, t }, courier);
   await app.press(t("profile.deletion.action"));
   await app.waitForText(t("common.close"));
@@ -105,12 +105,12 @@ export default {
 
   async "profile-deletion-balance"(context) {
     const courier = await createCourierWithBalance(context, context.variant.balanceGnf);
-    await saveDeletionRefusal(context, courier, "profile-deletion-balance");
+    await captureDeletionRefusal(context, courier, "profile-deletion-balance");
   },
 
   async "profile-deletion-small-balance"(context) {
     const courier = await createCourierWithBalance(context, MIN_WITHDRAWAL_GNF / 2);
-    await saveDeletionRefusal(context, courier, "profile-deletion-small-balance");
+    await captureDeletionRefusal(context, courier, "profile-deletion-small-balance");
   },
 
   async "profile-deletion-open-withdrawal"(context) {
@@ -121,6 +121,6 @@ export default {
       operator: "orange",
       number: courier.phone,
     });
-    await saveDeletionRefusal(context, courier, "profile-deletion-open-withdrawal");
+    await captureDeletionRefusal(context, courier, "profile-deletion-open-withdrawal");
   },
 };

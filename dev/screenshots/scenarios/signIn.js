@@ -18,7 +18,7 @@ async function openCodeEntry({ app, t }) {
 
 export default {
   async "launch-splash"({ app, page }) {
-    // The app stays on its launch screen while its storage does not answer.
+    // The app stays on its launch screen while a storage read is pending.
     await page.addInitScript(() => {
       Storage.prototype.getItem = () => new Promise(() => {});
     });
@@ -78,7 +78,7 @@ export default {
     await sendCode();
     await app.saveScreenshot("phone-entry-sms-unavailable");
 
-    await app.holdRequests(CODE_URL);
+    await app.stallRequests(CODE_URL);
     await sendCode();
     await app.saveScreenshot("phone-entry-sending");
   },

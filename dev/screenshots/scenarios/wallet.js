@@ -24,7 +24,7 @@ async function createCourierWithWithdrawal(context) {
 export default {
   async "wallet-first-load"(context) {
     const { app, t } = context;
-    await app.holdRequests(/\/wallet/);
+    await app.stallRequests(/\/wallet/);
     await openWallet(context, await app.createCourier());
     await app.saveScreenshot("wallet-loading");
 
