@@ -21,6 +21,7 @@
   font-weight: 800;
   letter-spacing: -0.5px;
   line-height: 1.15;
+  text-wrap: balance;
 }
 
 .tagline {

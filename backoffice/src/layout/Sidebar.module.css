@@ -71,7 +71,7 @@
 @media (width < 75em) {
   .sidebar {
     width: 88px;
-    padding-inline: 6px;
+    padding-inline: 3px;
   }
 
   .wideOnly {

@@ -15,7 +15,7 @@ import { clickButton, countClicks } from "../support/clicks.js";
 import { openPage, testServer } from "../support/harness.js";
 import { triggerRefresh } from "../support/refresh.js";
 
-const DOCUMENT_TITLES = ["ID document", "Registration and licence", "Photo"];
+const DOCUMENT_TITLES = ["ID document", "Vehicle and licence", "Photo"];
 
 function createApplicant(values) {
   return createCourier(testServer, { status: "pending", ...values });

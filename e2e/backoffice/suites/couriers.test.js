@@ -65,7 +65,7 @@ describe("a courier's page", () => {
     const page = await openProfile(await createCourier(testServer));
 
     await clickButton(page, "Suspend");
-    await page.getByLabel("Reason shown to the courier").fill("Colis <b>perdu</b>");
+    await page.getByLabel("Reason sent to the courier").fill("Colis <b>perdu</b>");
     await confirmDialog(page, "Suspend");
 
     await page.getByText("Reason for the suspension: Colis <b>perdu</b>").waitFor();
@@ -126,7 +126,7 @@ describe("a courier's page", () => {
       buffer: await createImage().png().toBuffer(),
     };
     await clickButton(page, "Documents");
-    const card = page.getByRole("group", { name: "Registration and licence" });
+    const card = page.getByRole("group", { name: "Vehicle and licence" });
 
     await card.locator("input[type=file]").setInputFiles(file);
     await confirmDialog(page, "Replace");

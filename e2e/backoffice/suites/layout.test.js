@@ -57,7 +57,7 @@ describe("the layout", () => {
     await page.unrouteAll();
     await page.getByRole("button", { name: "Try again" }).click();
 
-    await page.getByText("No integration yet").waitFor();
+    await page.getByText("No integrations yet").waitFor();
   });
 
   it("explains an unknown address", async () => {

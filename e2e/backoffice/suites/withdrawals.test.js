@@ -133,13 +133,23 @@ describe("the withdrawals page", () => {
     await page.getByRole("row", { name: /Paid CI2701\.A1/ }).waitFor();
   });
 
+  it("writes a suggested failure reason in the courier's language", async () => {
+    const page = await openOwnClaim({ courierValues: { locale: "fr" } });
+    await getRowCheckbox(page).click();
+    await clickButton(page, "Mark failed (1)");
+
+    await clickButton(page, "Account not found.");
+
+    assert.equal(await page.getByLabel("who reads French").inputValue(), "Compte introuvable.");
+  });
+
   it("credits back a withdrawal that failed", async () => {
     const courier = await createCourier(testServer);
     const page = await openOwnClaim({ courier, amountGnf: 16_000 });
 
     await getRowCheckbox(page).click();
     await clickButton(page, "Mark failed (1)");
-    await clickButton(page, "Compte introuvable."); // In the courier's language.
+    await clickButton(page, "Account not found.");
     await clickButton(page, "Confirm failure");
 
     await page.getByText("Everything is settled").waitFor();

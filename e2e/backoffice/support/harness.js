@@ -1,5 +1,5 @@
 // Gives the tests of this process one server (see `setUpTestServer`) and one page, both reset after
-// each test. The page is reused for its HTTP and script caches. An uncaught error in it fails the test.
+// each test. The page is reused for its HTTP and script caches. A page error fails its test.
 import assert from "node:assert/strict";
 import { after, afterEach, before } from "node:test";
 import { launchChromium } from "@kolikry/dev/browser.js";

@@ -17,11 +17,7 @@ export default {
     refused: "Refuse",
   },
   note: "What to correct",
-  reasonLabels: {
-    fr: "Reason sent to the courier, who reads French",
-    en: "Reason sent to the courier",
-  },
-  reasonPlaceholder: "Only to ask for a correction",
+  reasonPlaceholder: "Needed only to ask for a correction",
   defaultReasons: {
     id_card: "Send a new photo of your ID.",
     vehicle_doc: "Send a new photo of your vehicle papers and licence.",

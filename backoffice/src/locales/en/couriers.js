@@ -15,7 +15,7 @@ export default {
     draft: "Draft",
     pending: "To review",
     approved: "Approved",
-    rejected: "To correct",
+    rejected: "Needs correction",
     suspended: "Suspended",
   },
   vehicles: {
@@ -28,7 +28,7 @@ export default {
     plate: "Plate",
     licenceNumber: "Licence",
     licenceExpiry: "Expires on",
-    payoutAccount: "Payout",
+    payoutAccount: "Payout account",
   },
   licenceStatuses: {
     expiring: "soon",
@@ -50,6 +50,10 @@ export default {
   registeredAt: "joined {{date}}",
   lastSeenAt: "Last seen {{date}}",
   neverOnline: "Never online",
+  reasonLabels: {
+    fr: "Reason sent to the courier, who reads French",
+    en: "Reason sent to the courier",
+  },
   suspensionReason: "Reason for the suspension: {{reason}}",
   rejectionReason: "Correction requested: {{reason}}",
   review: "Review the application",
@@ -94,11 +98,10 @@ export default {
     title: "Suspend {{fullName}}?",
     description:
       "The courier goes offline and gets no more offers. They can finish their delivery and withdraw their balance.",
-    reason: "Reason shown to the courier",
     suggestions: {
       parcelMissing: "Parcel not handed over.",
       complaints: "Repeated complaints.",
-      documents: "Documents need a new check.",
+      documents: "Documents must be checked again.",
     },
     label: "Suspend",
     success: "Account suspended.",

@@ -38,7 +38,7 @@ export default {
     pickup: "Pickup",
     dropOff: "Drop-off",
     earning: "Courier’s earning",
-    distance: "Trip",
+    distance: "Distance",
     orderReference: "Order",
     parcel: "Parcel",
     externalId: "Merchant’s reference",
@@ -107,7 +107,7 @@ export default {
     action: "Cancel the delivery",
     title: "End this delivery?",
     description:
-      "It will be cancelled, and {{name}} will earn nothing. Call first: they may be delivering without network.",
+      "It will be cancelled, and {{name}} will earn nothing. Call first: they may be delivering without a connection.",
     label: "End the delivery",
     success: "Delivery cancelled.",
   },

@@ -1,7 +1,7 @@
 export default {
   kinds: {
     id_card: "ID document",
-    vehicle_doc: "Registration and licence",
+    vehicle_doc: "Vehicle and licence",
     selfie: "Photo",
   },
   states: {
@@ -18,7 +18,7 @@ export default {
   loadFailed: "The image could not load.",
   empty: {
     title: "No documents",
-    description: "This courier has not sent any photo yet.",
+    description: "This courier has not sent any photos yet.",
   },
   replace: {
     action: "Replace",

@@ -13,7 +13,7 @@ export default {
     status: "Status",
   },
   empty: {
-    title: "No integration yet",
+    title: "No integrations yet",
     description: "Add a merchant system, then give it an API key so that it can post deliveries.",
   },
   add: {
@@ -35,7 +35,7 @@ export default {
     active: "Active",
     revoked: "Revoked",
     empty: {
-      title: "No key yet",
+      title: "No keys yet",
       description: "This system cannot post deliveries until it has a key.",
     },
     created: {
@@ -56,7 +56,7 @@ export default {
     description:
       "A signed message tells this system when a delivery is accepted, advances or is cancelled.",
     url: "Address",
-    lastSuccess: "Last message received",
+    lastSuccess: "Last message delivered",
     noSuccess: "None yet",
     setUp: "Add an address",
     edit: "Change the address",
@@ -100,7 +100,7 @@ export default {
     retrying: "Retrying",
     abandoned: "Abandoned",
     empty: {
-      title: "No failure",
+      title: "No failures",
       description: "Messages that this system does not receive will appear here.",
     },
     events: {

@@ -21,7 +21,8 @@ export default {
     subtitle: "We will send you a link to choose a new one.",
     submit: "Send the link",
     sentTitle: "Check your inbox",
-    sentDescription: "If {{email}} has an account, a link is on its way. Look in your spam too.",
+    sentDescription:
+      "If {{email}} has an account, a link is on its way. Check your spam folder too.",
     backToSignIn: "Back to sign-in",
   },
   newPassword: {

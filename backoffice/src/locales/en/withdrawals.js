@@ -68,7 +68,7 @@ export default {
     search: {
       title: "No withdrawal has this reference",
       description:
-        "A reference has 8 characters. The courier finds it in the detail of their withdrawal.",
+        "A reference has 8 characters. The courier finds it in the details of their withdrawal.",
     },
   },
   claim: {
@@ -90,8 +90,8 @@ export default {
   },
   paid: {
     action: "Mark paid",
-    title_one: "Mark this withdrawal paid?",
-    title_other: "Mark {{count}} withdrawals paid?",
+    title_one: "Mark this withdrawal as paid?",
+    title_other: "Mark {{count}} withdrawals as paid?",
     description: "Confirm only once the operator has sent the money. This is final.",
     reference: "Operator’s reference (optional)",
     confirm: "Confirm payment",
@@ -100,10 +100,10 @@ export default {
   },
   failed: {
     action: "Mark failed",
-    title_one: "Mark this withdrawal failed?",
-    title_other: "Mark {{count}} withdrawals failed?",
-    description: "The amount will be credited back, so check that no money left. This is final.",
-    reason: "Reason shown to the courier",
+    title_one: "Mark this withdrawal as failed?",
+    title_other: "Mark {{count}} withdrawals as failed?",
+    description:
+      "The amount will be credited back, so check that no money was sent. This is final.",
     suggestions: {
       unknownAccount: "Account not found.",
       accountLimit: "Account limit reached.",
@@ -123,9 +123,9 @@ export default {
   },
   reassign: {
     action: "Reassign",
-    title: "Reassign the withdrawal of {{name}}",
+    title: "Reassign {{name}}’s withdrawal",
     warning:
-      "{{name}} may already have sent the money. The operator’s statement must be checked before paying.",
+      "{{name}} may already have sent the money. Check the operator’s statement before anyone pays.",
     claimant: "Assign to",
     placeholder: "Choose a colleague",
     success: "Withdrawal assigned to {{name}}.",

@@ -17,10 +17,6 @@ export default {
     refused: "Refuser",
   },
   note: "Ce qu’il faut corriger",
-  reasonLabels: {
-    fr: "Motif envoyé au livreur",
-    en: "Motif envoyé au livreur, qui lit l’anglais",
-  },
   reasonPlaceholder: "Seulement pour demander une correction",
   defaultReasons: {
     id_card: "La photo de votre pièce d’identité est à refaire.",

@@ -50,6 +50,10 @@ export default {
   registeredAt: "inscription le {{date}}",
   lastSeenAt: "Dernier signal : {{date}}",
   neverOnline: "Jamais en ligne",
+  reasonLabels: {
+    fr: "Motif envoyé au livreur",
+    en: "Motif envoyé au livreur, qui lit l’anglais",
+  },
   suspensionReason: "Motif de la suspension : {{reason}}",
   rejectionReason: "Correction demandée : {{reason}}",
   review: "Vérifier le dossier",
@@ -94,7 +98,6 @@ export default {
     title: "Suspendre {{fullName}} ?",
     description:
       "Le livreur passe hors ligne et ne reçoit plus d’offres. Il peut terminer sa course et retirer son solde.",
-    reason: "Motif affiché au livreur",
     suggestions: {
       parcelMissing: "Colis non remis.",
       complaints: "Plaintes répétées.",

@@ -104,7 +104,6 @@ export default {
     title_other: "Marquer {{count}} retraits comme échoués ?",
     description:
       "Le montant sera recrédité : vérifiez que l’argent n’est pas parti. C’est définitif.",
-    reason: "Motif affiché au livreur",
     suggestions: {
       unknownAccount: "Compte introuvable.",
       accountLimit: "Plafond du compte atteint.",

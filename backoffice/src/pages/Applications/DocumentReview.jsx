@@ -43,7 +43,7 @@ export function DocumentReview({ courier, document, draft }) {
           placeholder={t("applications.note")}
           size="sm"
           locale={courier.locale}
-          suggestions={SUGGESTIONS_BY_KIND[kind]}
+          suggestionNames={SUGGESTIONS_BY_KIND[kind]}
           value={draft.notes[kind] ?? ""}
           onChange={(note) => draft.setNotes({ [kind]: note })}
         />

@@ -1,14 +1,18 @@
 import { MAX_REASON_LENGTH } from "@kolikry/domain";
-import { Button, Group, Stack, Textarea } from "@mantine/core";
+import { Stack, Textarea } from "@mantine/core";
 import { useTranslation } from "react-i18next";
+import { SuggestionButtons } from "../../components/SuggestionButtons.jsx";
 
-/** A message to the courier. Each of `suggestions` appends a sentence in the courier's `locale`. */
-export function MessageField({ locale, suggestions, value, onChange, ...inputProps }) {
+/** A message to the courier. Each of `suggestionNames` appends a sentence in their `locale`. */
+export function MessageField({ locale, suggestionNames, value, onChange, ...inputProps }) {
   const { t } = useTranslation();
   const isTooLong = value.length > MAX_REASON_LENGTH;
+  const suggestions = suggestionNames.map((name) => ({
+    label: t(`applications.suggestions.${name}.label`),
+    text: t(`applications.suggestions.${name}.text`, { lng: locale }),
+  }));
 
-  function appendSuggestion(name) {
-    const sentence = t(`applications.suggestions.${name}.text`, { lng: locale });
+  function appendSentence(sentence) {
     if (!value.includes(sentence)) onChange(`${value} ${sentence}`.trim());
   }
 
@@ -21,19 +25,7 @@ export function MessageField({ locale, suggestions, value, onChange, ...inputPro
         onChange={({ target }) => onChange(target.value)}
         {...inputProps}
       />
-      <Group gap={6}>
-        {suggestions.map((name) => (
-          <Button
-            key={name}
-            variant="light"
-            size="xs"
-            px={8}
-            onClick={() => appendSuggestion(name)}
-          >
-            {t(`applications.suggestions.${name}.label`)}
-          </Button>
-        ))}
-      </Group>
+      <SuggestionButtons suggestions={suggestions} onSelect={appendSentence} />
     </Stack>
   );
 }

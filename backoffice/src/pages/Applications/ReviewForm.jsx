@@ -77,10 +77,10 @@ export function ReviewForm({ courier, onReviewed }) {
       </SimpleGrid>
       <Paper py="sm" px="md">
         <MessageField
-          label={t(`applications.reasonLabels.${courier.locale}`)}
+          label={t(`couriers.reasonLabels.${courier.locale}`)}
           placeholder={t("applications.reasonPlaceholder")}
           locale={courier.locale}
-          suggestions={REASON_SUGGESTIONS}
+          suggestionNames={REASON_SUGGESTIONS}
           value={reason}
           onChange={draft.setReason}
         />

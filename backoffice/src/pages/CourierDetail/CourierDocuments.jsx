@@ -59,7 +59,7 @@ function ReplaceButton({ document }) {
           onConfirm={replacement.mutate}
           onClose={clearFile}
         >
-          <Text>{t("documents.replace.description", { fileName: file.name })}</Text>
+          <Text c="dimmed">{t("documents.replace.description", { fileName: file.name })}</Text>
         </ConfirmDialog>
       )}
     </>

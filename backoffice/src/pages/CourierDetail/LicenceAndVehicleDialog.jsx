@@ -31,7 +31,7 @@ export function LicenceAndVehicleDialog({ courier, onClose }) {
 
   return (
     <ConfirmDialog {...dialogProps}>
-      <Text>{t("couriers.update.description")}</Text>
+      <Text c="dimmed">{t("couriers.update.description")}</Text>
       <SimpleGrid cols={2}>
         <TextInput data-autofocus {...getFieldProps("licenceNumber")} />
         <TextInput type="date" {...getFieldProps("licenceExpiry")} />

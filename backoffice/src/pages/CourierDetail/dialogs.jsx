@@ -14,23 +14,24 @@ import { ReasonDialog } from "../../components/ReasonDialog.jsx";
 import { RequestDialog } from "../../components/RequestDialog.jsx";
 import { useCourierAction } from "./useCourierAction.js";
 
-const SUSPENSION_SUGGESTIONS = ["parcelMissing", "complaints", "documents"];
+const SUSPENSION_SUGGESTION_KEYS = [
+  "couriers.suspend.suggestions.parcelMissing",
+  "couriers.suspend.suggestions.complaints",
+  "couriers.suspend.suggestions.documents",
+];
 
 export function SuspendDialog({ courier, onClose }) {
   const { t } = useTranslation();
   const suspendCourier = (reason) => api.post(`/admin/couriers/${courier.id}/suspend`, { reason });
   const dialogProps = useCourierAction("suspend", suspendCourier, { courier, onClose });
-  const suggestions = SUSPENSION_SUGGESTIONS.map((name) =>
-    t(`couriers.suspend.suggestions.${name}`, { lng: courier.locale }),
-  );
   return (
     <ReasonDialog
       {...dialogProps}
       isDanger
-      label={t("couriers.suspend.reason")}
-      suggestions={suggestions}
+      locale={courier.locale}
+      suggestionKeys={SUSPENSION_SUGGESTION_KEYS}
     >
-      <Text>{t("couriers.suspend.description")}</Text>
+      <Text c="dimmed">{t("couriers.suspend.description")}</Text>
     </ReasonDialog>
   );
 }

@@ -49,7 +49,7 @@ export function DailyChart({ name, days, valueKey, formatValue, color, to }) {
         gridColor="var(--kolikry-border)"
         textColor="var(--kolikry-text-muted)"
         barProps={{ radius: [6, 6, 0, 0] }}
-        barChartProps={{ "aria-label": title }}
+        barChartProps={{ "aria-label": title, margin: { top: 12 } }}
         xAxisProps={{ tickFormatter: formatTick }}
         yAxisProps={{
           width: 48,

@@ -9,7 +9,11 @@ import { postBatch } from "./requests.js";
 import { RiskBadges } from "./cells.jsx";
 import { WithdrawalList } from "./WithdrawalList.jsx";
 
-const FAILURE_SUGGESTIONS = ["unknownAccount", "accountLimit", "operatorDown"];
+const FAILURE_SUGGESTION_KEYS = [
+  "withdrawals.failed.suggestions.unknownAccount",
+  "withdrawals.failed.suggestions.accountLimit",
+  "withdrawals.failed.suggestions.operatorDown",
+];
 
 function PaymentDialog({ onConfirm, children, ...dialogProps }) {
   const { t } = useTranslation();
@@ -38,17 +42,12 @@ function getSharedLocale(withdrawals) {
   return isShared ? courierLocale : DEFAULT_LOCALE;
 }
 
-function FailureDialog({ locale, onConfirm, ...dialogProps }) {
-  const { t } = useTranslation();
-  const suggestions = FAILURE_SUGGESTIONS.map((name) =>
-    t(`withdrawals.failed.suggestions.${name}`, { lng: locale }),
-  );
+function FailureDialog({ onConfirm, ...dialogProps }) {
   return (
     <ReasonDialog
       {...dialogProps}
       isDanger
-      label={t("withdrawals.failed.reason")}
-      suggestions={suggestions}
+      suggestionKeys={FAILURE_SUGGESTION_KEYS}
       onConfirm={(reason) => onConfirm({ reason })}
     />
   );

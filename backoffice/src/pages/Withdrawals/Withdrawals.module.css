@@ -29,3 +29,11 @@
 .rowCheckbox {
   scroll-margin-top: 140px;
 }
+
+/* On a tablet the actions have their own line. Wrapping on a selection would shift the rows. */
+@media (width < 62em) {
+  .header > * {
+    flex-direction: column;
+    align-items: start;
+  }
+}
