@@ -12,6 +12,17 @@ const FIELD_CODES_BY_KEYWORD = {
   maxLength: "too_long",
 };
 
+const LOWERCASE_KEYWORD = {
+  keyword: "x-lowercase",
+  type: "string",
+  schema: false,
+  modifying: true,
+  validate(text, { parentData, parentDataProperty }) {
+    parentData[parentDataProperty] = text.toLowerCase();
+    return true;
+  },
+};
+
 function createAjv(options) {
   return new Ajv({
     ...options,
@@ -19,6 +30,7 @@ function createAjv(options) {
     useDefaults: true,
     removeAdditional: true,
     formats: { uuid: UUID_PATTERN, date: isValidDate },
+    keywords: [LOWERCASE_KEYWORD],
   });
 }
 
