@@ -1,10 +1,11 @@
 import sql from "sql-template-tag";
+import { acquireAdvisoryLock } from "../platform/advisoryLocks.js";
 import { createBatchedLookup } from "../platform/batchedLookup.js";
 import { insertRow, updateRow } from "../platform/rows.js";
 
 /** Serializes the verifications of `phone` and returns its current code, or null. */
 export async function lockCurrentCode(transaction, phone) {
-  await transaction.executeStatement(sql`SELECT pg_advisory_xact_lock(hashtext(${phone}))`);
+  await acquireAdvisoryLock(transaction, phone);
   return transaction.queryRow(sql`
     SELECT * FROM sign_in_codes WHERE phone = ${phone} AND code_hash IS NOT NULL
     ORDER BY created_at DESC LIMIT 1`);

@@ -1,6 +1,6 @@
 import { getDashboard, getQueueCounts } from "./service.js";
 
-const POLLED_ROUTE_OPTIONS = { config: { isQuiet: true } };
+const POLLED_ROUTE_OPTIONS = { config: { isPolled: true } };
 
 export function registerDashboardRoutes(server, dependencies) {
   server.get("/admin/dashboard", POLLED_ROUTE_OPTIONS, () => getDashboard(dependencies));

@@ -43,9 +43,8 @@ export async function createSubscriptions(dependencies) {
 
   function removeSubscriber(courierId, subscriber) {
     const remainingSubscribers = listSubscribers(courierId).filter((other) => other !== subscriber);
-    if (remainingSubscribers.length > 0)
-      subscribersByCourierId.set(courierId, remainingSubscribers);
-    else subscribersByCourierId.delete(courierId);
+    if (remainingSubscribers.length === 0) subscribersByCourierId.delete(courierId);
+    else subscribersByCourierId.set(courierId, remainingSubscribers);
   }
 
   const listener = await listenForEvents(dependencies, {

@@ -1,5 +1,5 @@
 import { checkHealth } from "./service.js";
 
 export function registerHealthRoute(server, dependencies) {
-  server.get("/health", { config: { isQuiet: true } }, () => checkHealth(dependencies));
+  server.get("/health", { config: { isPolled: true } }, () => checkHealth(dependencies));
 }

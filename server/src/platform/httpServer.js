@@ -52,9 +52,9 @@ function registerBodyParsers(server) {
   });
 }
 
-/** Logs each response, except on routes that are polled and so set `config.isQuiet`. */
+/** Logs each response, except on routes that set `config.isPolled`. */
 function logResponse(request, reply, done) {
-  if (request.routeOptions.config.isQuiet) return done();
+  if (request.routeOptions.config.isPolled) return done();
   const durationMs = Math.round(reply.elapsedTime);
   request.log.info({ req: request, statusCode: reply.statusCode, durationMs }, "request completed");
   done();

@@ -22,7 +22,7 @@ async function requireBearerHeader(request) {
 export function registerPositionRoute(server, dependencies) {
   const options = {
     schema: { body: createObjectSchema(POINT_PROPERTIES) },
-    config: { isQuiet: true },
+    config: { isPolled: true },
     onRequest: requireBearerHeader,
   };
   server.post("/position", options, (request) =>
