@@ -70,8 +70,8 @@
 /* On a tablet, the sidebar collapses to a rail with the labels under the icons. */
 @media (width < 75em) {
   .sidebar {
-    width: 88px;
-    padding-inline: 3px;
+    width: 94px;
+    padding-inline: 5px;
   }
 
   .wideOnly {
