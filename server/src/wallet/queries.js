@@ -25,8 +25,10 @@ function selectLedgerTotals(source) {
 export function appendToLedger(client, entries) {
   return client.executeStatement(sql`
     WITH inserted AS (
-      INSERT INTO transactions (courier_id, type, amount_gnf, delivery_id, withdrawal_id, created_at)
-      SELECT * FROM json_to_recordset(${JSON.stringify(entries)}) AS (
+      INSERT INTO transactions (
+        courier_id, type, amount_gnf, delivery_id, withdrawal_id, created_at, merchant_name)
+      SELECT *, (SELECT merchant_name FROM deliveries WHERE id = "deliveryId")
+      FROM json_to_recordset(${JSON.stringify(entries)}) AS (
         "courierId" uuid, type text, "amountGnf" bigint, "deliveryId" uuid, "withdrawalId" uuid,
         "createdAt" timestamptz)
       RETURNING *
@@ -43,7 +45,6 @@ export function appendToLedger(client, entries) {
 export function listTransactions(client, courierId, { cursor, limit }) {
   const statement = sql`
     SELECT transactions.*,
-      (SELECT merchant_name FROM deliveries WHERE id = delivery_id),
       (SELECT state FROM withdrawals WHERE id = withdrawal_id) AS withdrawal_state,
       (SELECT operator FROM withdrawals WHERE id = withdrawal_id) AS withdrawal_operator
     FROM transactions WHERE courier_id = ${courierId}`;
