@@ -6,11 +6,14 @@ import FakeDatePicker from "@kolikry/mobile/test/support/FakeDatePicker.js";
 import { createFakeDevice } from "@kolikry/mobile/test/support/fakeDevice.js";
 import FakeMapView from "@kolikry/mobile/test/support/FakeMapView.js";
 import { startServerProcess } from "@kolikry/server/test/support/serverProcess.js";
-import { render } from "@testing-library/react-native";
+import { render, screen } from "@testing-library/react-native";
 // The preset resolves "axios" to its React Native build, which cannot reach a socket in Node.
 import axios from "axios/dist/node/axios.cjs";
 import WebSocket from "ws";
 import { enterText, pressButton, waitForField } from "./userActions.js";
+
+// With a cold cache, the first launch compiles most of the app and of React Native.
+const LAUNCH_TIMEOUT_MS = 120_000;
 
 const sendHttpRequest = axios.getAdapter("http");
 
@@ -52,6 +55,7 @@ export function setUpTestSystem() {
     services = createServices({ config, device: createDevice(deviceOptions) });
     await services.startServices();
     render(<App services={services} />);
+    await screen.findByRole("button", { name: "Start" }, { timeout: LAUNCH_TIMEOUT_MS });
   }
 
   async function signIn({ phone }, deviceOptions) {
