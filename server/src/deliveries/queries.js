@@ -1,4 +1,5 @@
 import sql from "sql-template-tag";
+import { createBatchedLookup } from "../platform/batchedLookup.js";
 import { createDateRangeCondition } from "../platform/dateRanges.js";
 import { queryPage } from "../platform/pagination.js";
 import { insertRow, updateRow } from "../platform/rows.js";
@@ -29,10 +30,11 @@ export function findDeliveryByExternalId(client, merchantId, externalId) {
     SELECT * FROM deliveries WHERE merchant_id = ${merchantId} AND external_id = ${externalId}`);
 }
 
-export function findActiveDelivery(client, courierId) {
-  return client.queryRow(sql`
-    SELECT * FROM deliveries WHERE courier_id = ${courierId} AND ${IS_ACTIVE_DELIVERY}`);
-}
+export const findActiveDelivery = createBatchedLookup(
+  sql`uuid`,
+  (courierId) => sql`
+    SELECT * FROM deliveries WHERE courier_id = ${courierId} AND ${IS_ACTIVE_DELIVERY}`,
+);
 
 export function addDeliveryFlag(client, deliveryId, flag) {
   return client.executeStatement(sql`

@@ -1,4 +1,5 @@
 import sql from "sql-template-tag";
+import { createBatchedLookup } from "../platform/batchedLookup.js";
 import { insertRow, updateRow } from "../platform/rows.js";
 
 export function insertOffer(client, values) {
@@ -20,11 +21,12 @@ export function findLatestOffer(client, { deliveryId, courierId }) {
 }
 
 /** Returns the pending offer with its courier's `vehicleType`, or null. */
-export function findPendingOfferOfCourier(client, courierId) {
-  return client.queryRow(sql`
+export const findPendingOfferOfCourier = createBatchedLookup(
+  sql`uuid`,
+  (courierId) => sql`
     SELECT offers.*, vehicle_type FROM offers JOIN couriers ON couriers.id = courier_id
-    WHERE courier_id = ${courierId} AND result = 'pending'`);
-}
+    WHERE courier_id = ${courierId} AND result = 'pending'`,
+);
 
 export function findPendingOfferOfDelivery(client, deliveryId) {
   return client.queryRow(sql`
