@@ -1,3 +1,4 @@
+import { availableParallelism } from "node:os";
 import { MAX_PICKUP_DISTANCE_METERS, MAX_ROAD_SNAP_METERS } from "@kolikry/domain";
 import { Actor } from "@valhallajs/valhallajs";
 import pLimit from "p-limit";
@@ -5,8 +6,9 @@ import { prepareTiles } from "./valhallaTiles.js";
 
 // One profile for every vehicle, so that every courier sees the same earning.
 const COSTING = "motorcycle";
-// Calls run on Node's pool of four threads, which file and DNS calls share.
-const MAX_CONCURRENT_CALLS = 2;
+// Calls run on Node's pool of four threads, which file and DNS calls share. A third call helps only
+// if it leaves a core for the event loop.
+const MAX_CONCURRENT_CALLS = availableParallelism() >= 4 ? 3 : 2;
 // Too far, unconnected regions, no road near a point, and no path.
 const UNROUTABLE_ERROR_CODES = [154, 170, 171, 442];
 // No route, in either direction, is shorter than the path that these options give.
