@@ -1,5 +1,4 @@
 import { COLORS } from "@kolikry/mobile/constants/theme.js";
-import { MAP_COLORS } from "@kolikry/mobile/constants/map.js";
 
 // Every drawing is an SVG document with a view box of 100 by 100.
 const CENTER = 50;
@@ -10,7 +9,7 @@ const SHOP_ICON =
 const FLAG_ICON = "M37 35a2 2 0 0 1 4 0V66a2 2 0 0 1-4 0ZM43 36c8-5 14 5 23 0V53c-9 5-15-5-23 0Z";
 
 const MARKER_DESIGNS = {
-  courier: { color: MAP_COLORS.courier, borderWidth: 9 },
+  courier: { color: "#2563EB", borderWidth: 9 },
   pickup: { color: COLORS.text, borderWidth: 6, iconPath: SHOP_ICON },
   dropOff: { color: COLORS.brand, borderWidth: 6, iconPath: FLAG_ICON },
 };

@@ -1,9 +1,9 @@
 // Regenerates mobile/assets/ and the back office's logo: `npm run assets -w @kolikry/dev`.
 import { writeFile } from "node:fs/promises";
-import { MARKER_SIZES } from "@kolikry/mobile/constants/map.js";
 import { COLORS } from "@kolikry/mobile/constants/theme.js";
 import sharp from "sharp";
 import { drawLogo, drawMarker, drawOpaqueLogo } from "./drawings.js";
+import { MARKER_SIZES } from "./markerSizes.js";
 import { synthesizeOfferSound } from "./offerSound.js";
 
 const OUTPUT_DIRECTORY = new URL("../../mobile/assets/", import.meta.url);

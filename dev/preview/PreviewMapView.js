@@ -1,11 +1,7 @@
+import { MARKER_SIZES } from "@kolikry/dev/assets/markerSizes.js";
 import roadsUrl from "@kolikry/dev/roads/sample.geojson";
 import { CONAKRY_CENTER } from "@kolikry/domain";
-import {
-  MAP_COLORS,
-  MAP_EDGE_PADDING,
-  MARKER_SIZES,
-  ROUTE_STYLES,
-} from "@kolikry/mobile/constants/map.js";
+import { MAP_COLORS, MAP_EDGE_PADDING, ROUTE_STYLES } from "@kolikry/mobile/constants/map.js";
 import { MARKER_IMAGES } from "@kolikry/mobile/constants/markerImages.js";
 import { useEffect, useState } from "react";
 import { Image, StyleSheet, View } from "react-native";

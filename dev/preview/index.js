@@ -7,8 +7,13 @@ import packageJson from "./package.json";
 import { PhoneFrame } from "./PhoneFrame.js";
 
 const MAX_PHONE_WIDTH = 500;
-// A phone draws no focus ring inside a field.
-const PHONE_STYLE = "<style>input { outline: none }</style>";
+// On a phone, a field has no focus ring and no intrinsic width. A stack navigator that is as large as
+// the body would scroll the page instead of its screen, so the app is taken out of the body's flow.
+const PHONE_STYLE = `<style>
+  input, textarea { outline: none; min-width: 0 }
+  #root { position: fixed; inset: 0 }
+  body { height: auto }
+</style>`;
 
 function startApp() {
   // A browser has no hardware back button, and react-native-web logs an error for each listener.

@@ -42,7 +42,6 @@ const styles = StyleSheet.create({
   input: {
     ...TYPOGRAPHY.input,
     flex: 1,
-    minWidth: 0,
     minHeight: SIZES.touchTarget,
     padding: 0,
     color: COLORS.text,

@@ -5,11 +5,7 @@ export const MAP_COLORS = {
   water: "#CBE3F3",
   road: COLORS.surface,
   roadOutline: "#D5D7DB",
-  courier: "#2563EB",
 };
-
-/** Side of each marker image in dp, shadow included. */
-export const MARKER_SIZES = { courier: 30, pickup: 48, dropOff: 48 };
 
 /** Space in dp around fitted bounds, which keeps a marker on their edge in view. */
 export const MAP_EDGE_PADDING = 32;

@@ -6,6 +6,5 @@ export function useStackOptions() {
   return {
     headerShown: false,
     animation: isMotionReduced ? "none" : "default",
-    cardStyle: { flex: 1 },
   };
 }
