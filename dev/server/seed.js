@@ -97,6 +97,7 @@ async function insertSampleData(context) {
   const courier = await createApplicant(context, {
     phone: COURIER_PHONES.withHistory,
     fullName: "Mamadou Camara",
+    lastSeenAt: context.clock.now(),
   });
   await seedHistory(context, { courier, merchant, reviewer });
   await seedOpenWithdrawals(context, merchant);
