@@ -36,6 +36,7 @@ export default [
       "import/resolver": { node: { extensions: [".js", ".jsx"] } },
     },
     rules: {
+      curly: ["error", "multi-line"],
       eqeqeq: "error",
       "no-nested-ternary": "error",
       "no-shadow": "error",

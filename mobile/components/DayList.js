@@ -71,8 +71,9 @@ export function DayList({
   );
 
   function renderEntry({ item: entry }) {
-    if (entry.type === "day")
+    if (entry.type === "day") {
       return <DayTitle date={entry.date} total={dailyTotals?.[entry.date]} />;
+    }
     return (
       <CardSegment isFirst={entry.isFirst} isLast={entry.isLast}>
         {renderRow(entry.item)}

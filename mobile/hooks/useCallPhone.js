@@ -10,7 +10,8 @@ export function useCallPhone() {
 
   return async function callPhone(phone) {
     const isDialerOpen = await links.callPhone(phone);
-    if (!isDialerOpen)
+    if (!isDialerOpen) {
       showToast(t("delivery.callFailed", { phone: formatPhoneNumber(phone) }), "danger");
+    }
   };
 }

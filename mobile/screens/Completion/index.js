@@ -8,8 +8,9 @@ export function CompletionScreen() {
   const { outcome, dismissOutcome } = useDeliveryOutcome();
   if (!outcome) return null;
 
-  if (outcome.type === "delivered")
+  if (outcome.type === "delivered") {
     return <DeliveredOutcome outcome={outcome} onDismiss={dismissOutcome} />;
+  }
   if (outcome.hasParcel) return <ParcelReturn outcome={outcome} onDismiss={dismissOutcome} />;
   return <InterruptedOutcome outcome={outcome} onDismiss={dismissOutcome} />;
 }

@@ -40,8 +40,9 @@ export function CourierDetailPage() {
   const [{ section }, setFilters] = useUrlFilters({ section: "deliveries" });
   const query = useApiQuery(`/admin/couriers/${encodeURIComponent(courierId)}`);
   const courier = query.data;
-  if (!courier)
+  if (!courier) {
     return <DetailFallbackPage query={query} title={t("couriers.title")} backTo="/couriers" />;
+  }
 
   const { suspensionReason, rejectionReason } = courier;
   return (

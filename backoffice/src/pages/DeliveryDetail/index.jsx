@@ -18,8 +18,9 @@ export function DeliveryDetailPage() {
   const { deliveryId } = useParams();
   const query = useApiQuery(`/admin/deliveries/${encodeURIComponent(deliveryId)}`);
   const delivery = query.data;
-  if (!delivery)
+  if (!delivery) {
     return <DetailFallbackPage query={query} title={t("deliveries.title")} backTo="/deliveries" />;
+  }
 
   return (
     <Page

@@ -15,8 +15,9 @@ export function ResendControl({ deadlineMs, ...buttonProps }) {
   const { t } = useTranslation();
   const remainingSeconds = useCountdown(deadlineMs);
 
-  if (remainingSeconds === 0)
+  if (remainingSeconds === 0) {
     return <Button label={t("signIn.code.resend")} icon="refresh" {...buttonProps} />;
+  }
 
   return (
     <View style={styles.countdown}>

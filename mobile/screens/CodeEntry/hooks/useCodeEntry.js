@@ -39,8 +39,9 @@ export function useCodeEntry({ phone, resendAfterSeconds }) {
   function verifyCode(digits) {
     const isComplete = digits.length === CODE_LENGTH;
     setErrorMessage(isComplete ? null : t("signIn.code.incomplete"));
-    if (isComplete)
+    if (isComplete) {
       verification.mutate({ phone, code: digits }, { onError: handleVerificationError });
+    }
   }
 
   function changeCode(text) {
