@@ -4,5 +4,5 @@ import { readdir } from "node:fs/promises";
 
 const SUITE_DIRECTORY = new URL("suites/", import.meta.url);
 
-const fileNames = await readdir(SUITE_DIRECTORY);
+const fileNames = (await readdir(SUITE_DIRECTORY)).filter((name) => name.endsWith(".test.js"));
 await Promise.all(fileNames.map((fileName) => import(new URL(fileName, SUITE_DIRECTORY))));

@@ -109,22 +109,35 @@ describe("the integrations pages", () => {
 });
 
 describe("a failed webhook message", () => {
-  it("is counted accessibly in the list of integrations", async (context) => {
+  it("is counted in the list of integrations", async (context) => {
     await createFailingMerchant(context);
 
     const page = await openPage("/integrations", await createAdministrator(testServer));
 
     await page.getByRole("row", { name: /Boutiques.*1 failure/ }).waitFor();
+  });
+
+  it("leaves the list of integrations accessible", async (context) => {
+    await createFailingMerchant(context);
+    const page = await openPage("/integrations", await createAdministrator(testServer));
+    await page.getByRole("row", { name: "Boutiques" }).waitFor();
+
     await assertAccessible(page);
   });
 
-  it("is explained accessibly on the page of its integration", async (context) => {
+  it("is explained on the page of its integration", async (context) => {
     await createFailingMerchant(context);
     const page = await openPage("/integrations", await createAdministrator(testServer));
 
     await page.getByRole("link", { name: "Boutiques" }).click();
 
     await page.getByRole("row", { name: /Cancelled.*Answered HTTP 503/ }).waitFor();
+  });
+
+  it("leaves the page of its integration accessible", async (context) => {
+    const page = await openIntegration(await createFailingMerchant(context));
+    await page.getByRole("row", { name: "HTTP 503" }).waitFor();
+
     await assertAccessible(page);
   });
 

@@ -44,7 +44,15 @@ describe("the sign-in page", () => {
     await page.getByRole("heading", { name: "Team" }).waitFor();
   });
 
-  it("explains a wrong password accessibly", async () => {
+  it("is accessible with an error shown", async () => {
+    const page = await openPage("/");
+    await signInByKeyboard(page, { email: "hawa@kolikry.example", password: "wrong password" });
+    await page.getByRole("alert").waitFor();
+
+    await assertAccessible(page);
+  });
+
+  it("explains a wrong password", async () => {
     const page = await openPage("/");
 
     await signInByKeyboard(page, { email: "hawa@kolikry.example", password: "wrong password" });

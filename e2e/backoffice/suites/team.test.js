@@ -43,13 +43,21 @@ describe("the team page", () => {
     assert.match(await getPasswordLink(testServer, "fanta@kolikry.example"), /set-password/);
   });
 
-  it("says accessibly that an address already has an account", async () => {
+  it("says that an address already has an account", async () => {
     const { email } = await createReviewer(testServer);
     const page = await openTeamPage();
 
     await inviteByKeyboard(page, email);
 
     await page.getByText("This e-mail address already has an account.").waitFor();
+  });
+
+  it("is accessible with an error in the invitation dialog", async () => {
+    const { email } = await createReviewer(testServer);
+    const page = await openTeamPage();
+    await inviteByKeyboard(page, email);
+    await page.getByText("already has an account").waitFor();
+
     await assertAccessible(page);
   });
 

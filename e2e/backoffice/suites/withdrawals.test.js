@@ -140,7 +140,7 @@ describe("the withdrawals page", () => {
 
     await clickButton(page, "Account not found.");
 
-    assert.equal(await page.getByLabel("who reads French").inputValue(), "Compte introuvable.");
+    assert.equal(await page.getByLabel("in French").inputValue(), "Compte introuvable.");
   });
 
   it("credits back a withdrawal that failed", async () => {

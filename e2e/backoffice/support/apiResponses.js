@@ -12,6 +12,6 @@ subscribe("http.server.request.start", ({ request, response }) => {
  * page aborts its request, and would fail if its rows were deleted meanwhile.
  */
 export async function waitForApiResponses() {
-  await waitUntil(() => responses.every((response) => response.writableEnded));
-  responses.splice(0);
+  const startedResponses = responses.splice(0);
+  await waitUntil(() => startedResponses.every((response) => response.writableEnded));
 }

@@ -85,6 +85,7 @@ describe("the form", () => {
     await pressButton("Continue");
     expect(screen.getByText("Choose the date on your licence.")).toBeOnTheScreen();
     expect(dismissKeyboard).toHaveBeenCalled();
+    dismissKeyboard.mockRestore();
   });
 
   test("a past expiry date blocks the application", async () => {

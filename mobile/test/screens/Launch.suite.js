@@ -30,4 +30,5 @@ testOnAndroid("the back button does not close the app during a delivery", async 
   await renderApp({ activeDelivery: buildDelivery() });
   await pressHardwareBack();
   expect(exitApp).not.toHaveBeenCalled();
+  exitApp.mockRestore();
 });

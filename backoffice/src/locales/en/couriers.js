@@ -51,7 +51,7 @@ export default {
   lastSeenAt: "Last seen {{date}}",
   neverOnline: "Never online",
   reasonLabels: {
-    fr: "Reason sent to the courier, who reads French",
+    fr: "Reason sent to the courier, in French",
     en: "Reason sent to the courier",
   },
   suspensionReason: "Reason for the suspension: {{reason}}",
