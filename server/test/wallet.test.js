@@ -103,6 +103,17 @@ describe("GET /wallet/transactions", () => {
     assertFields(items[2], { type: "earning", amountGnf: 16_000, deliveryId: delivery.id });
   });
 
+  it("names the merchant of an earning", async () => {
+    const { courier, delivery } = await createCourierWithReversal();
+
+    const { items } = await expectSuccess(courier.api.get("/wallet/transactions"));
+
+    assertFields(items.at(-1), {
+      deliveryId: delivery.id,
+      merchantName: "Pharmacie du Rond-point",
+    });
+  });
+
   it("sums to the balance", async () => {
     await createCourierWithEarnings({ "2027-01-08T09:00:00Z": 12_000 });
     const { courier } = await createCourierWithReversal();

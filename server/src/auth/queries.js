@@ -42,8 +42,8 @@ export function replaceSession(client, { courierId, tokenHash, now }) {
 
 export const findSession = createBatchedLookup(
   sql`bytea`,
-  (tokenHash) => sql`
-    SELECT courier_id, last_used_at FROM courier_sessions WHERE token_hash = ${tokenHash}`,
+  (keyColumn) => sql`
+    SELECT courier_id, last_used_at FROM courier_sessions WHERE token_hash = ${keyColumn}`,
 );
 
 export function touchSession(client, tokenHash, now) {

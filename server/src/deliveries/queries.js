@@ -32,8 +32,8 @@ export function findDeliveryByExternalId(client, merchantId, externalId) {
 
 export const findActiveDelivery = createBatchedLookup(
   sql`uuid`,
-  (courierId) => sql`
-    SELECT * FROM deliveries WHERE courier_id = ${courierId} AND ${IS_ACTIVE_DELIVERY}`,
+  (keyColumn) => sql`
+    SELECT * FROM deliveries WHERE courier_id = ${keyColumn} AND ${IS_ACTIVE_DELIVERY}`,
 );
 
 export function addDeliveryFlag(client, deliveryId, flag) {

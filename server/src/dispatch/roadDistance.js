@@ -1,11 +1,11 @@
 import { calculateDistanceMeters, MAX_PICKUP_DISTANCE_METERS } from "@kolikry/domain";
 
 const ROUTING_BATCH_SIZE = 5;
-// From this far, the candidates' straight lines are too alike to rule any of them out.
+// Beyond this distance, detours exceed the spread of the straight lines, which then prune nothing.
 const ROAD_BOUND_THRESHOLD_METERS = 1000;
 
 // Snapping both ends to a road can shorten a route below the straight line.
-function applyLowerBound(roadMeters, straightMeters) {
+function clampToStraightLine(roadMeters, straightMeters) {
   return Math.round(Math.max(roadMeters, straightMeters));
 }
 
@@ -14,7 +14,7 @@ export async function findRoadRoute(routingEngine, origin, destination) {
   const route = await routingEngine.findRoute(origin, destination);
   if (!route) return null;
   const straightMeters = calculateDistanceMeters(origin, destination);
-  return { ...route, distanceMeters: applyLowerBound(route.distanceMeters, straightMeters) };
+  return { ...route, distanceMeters: clampToStraightLine(route.distanceMeters, straightMeters) };
 }
 
 /** Returns the candidates sorted by `minMeters`, a lower bound of their road distance to `point`. */
@@ -34,7 +34,7 @@ async function rankCandidates(routingEngine, point, candidates) {
   return candidatesInRange
     .map((candidate, index) => ({
       ...candidate,
-      minMeters: applyLowerBound(roadBounds[index] ?? 0, candidate.straightMeters),
+      minMeters: clampToStraightLine(roadBounds[index] ?? 0, candidate.straightMeters),
     }))
     .sort((left, right) => left.minMeters - right.minMeters);
 }
@@ -54,7 +54,10 @@ async function findNearest(rankedCandidates, measureBatch) {
       .filter(({ minMeters }) => minMeters < bestMeters);
     const roadDistances = await measureBatch(batch);
     for (const [index, candidate] of batch.entries()) {
-      const meters = applyLowerBound(roadDistances[index] ?? Infinity, candidate.straightMeters);
+      const meters = clampToStraightLine(
+        roadDistances[index] ?? Infinity,
+        candidate.straightMeters,
+      );
       if (meters < bestMeters) {
         nearest = candidate;
         bestMeters = meters;
@@ -65,8 +68,8 @@ async function findNearest(rankedCandidates, measureBatch) {
 }
 
 /**
- * Returns `findNearestCourier(couriers)` for `pickup`. It caches the distances that it has routed, so
- * that searching again after a lost race costs little.
+ * Returns `findNearestCourier(couriers)` for `pickup`. It caches road distances, so that a search
+ * after a lost race routes only new candidates.
  */
 export function createCourierSearch(routingEngine, pickup) {
   const metersByPoint = new Map();

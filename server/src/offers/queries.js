@@ -23,9 +23,9 @@ export function findLatestOffer(client, { deliveryId, courierId }) {
 /** Returns the pending offer with its courier's `vehicleType`, or null. */
 export const findPendingOfferOfCourier = createBatchedLookup(
   sql`uuid`,
-  (courierId) => sql`
+  (keyColumn) => sql`
     SELECT offers.*, vehicle_type FROM offers JOIN couriers ON couriers.id = courier_id
-    WHERE courier_id = ${courierId} AND result = 'pending'`,
+    WHERE courier_id = ${keyColumn} AND result = 'pending'`,
 );
 
 export function findPendingOfferOfDelivery(client, deliveryId) {

@@ -5,9 +5,10 @@ import sql from "sql-template-tag";
 const LOADER_OPTIONS = { cache: false, batchScheduleFn: (callback) => setImmediate(callback) };
 
 /**
- * Returns `findRow(client, key)`, which resolves to the first row of `selectRow(key)`, or null.
- * `keyType` is the SQL type of `key`. The calls of one event-loop iteration share one statement:
- * when every phone reconnects at once, the round trips cost more than the lookups.
+ * Returns `findRow(client, key)`, which resolves to the first row of `selectRow(keyColumn)`, or null.
+ * `keyColumn` is an SQL reference to the key. The calls of one event-loop iteration share one
+ * statement: when every phone reconnects at once, the round trips cost more than the lookups.
+ * Every key must be a valid value of the SQL type `keyType`, or its whole batch fails.
  */
 export function createBatchedLookup(keyType, selectRow) {
   async function findRows(client, keys) {

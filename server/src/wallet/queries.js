@@ -23,11 +23,13 @@ function selectLedgerTotals(source) {
 
 /** Inserts `entries` as transactions, and adds them to their couriers' wallets. */
 export function appendToLedger(client, entries) {
+  // The planner cannot count the JSON's rows, so without the ANY condition it may scan every wallet.
   return client.executeStatement(sql`
     WITH inserted AS (
       INSERT INTO transactions (
         courier_id, type, amount_gnf, delivery_id, withdrawal_id, created_at, merchant_name)
-      SELECT *, (SELECT merchant_name FROM deliveries WHERE id = "deliveryId")
+      SELECT "courierId", type, "amountGnf", "deliveryId", "withdrawalId", "createdAt",
+        (SELECT merchant_name FROM deliveries WHERE id = "deliveryId")
       FROM json_to_recordset(${JSON.stringify(entries)}) AS (
         "courierId" uuid, type text, "amountGnf" bigint, "deliveryId" uuid, "withdrawalId" uuid,
         "createdAt" timestamptz)
