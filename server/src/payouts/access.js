@@ -5,7 +5,7 @@ import { lockWithdrawals } from "./queries.js";
 export async function lockExistingWithdrawals(transaction, withdrawalIds) {
   const withdrawals = await lockWithdrawals(transaction, withdrawalIds);
   const lockedIds = new Set(withdrawals.map(({ id }) => id));
-  const missingId = withdrawalIds.find((id) => !lockedIds.has(id));
+  const missingId = withdrawalIds.find((id) => !lockedIds.has(id.toLowerCase()));
   if (missingId) throw createNotFoundError("Withdrawal", missingId);
   return withdrawals;
 }

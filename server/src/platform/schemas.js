@@ -36,8 +36,7 @@ export function createPageQuerySchema(filters = {}) {
   return createObjectSchema({}, { ...filters, limit, cursor: createTextSchema(MAX_CURSOR_LENGTH) });
 }
 
-// PostgreSQL returns UUIDs in lower case, and the server compares them as strings.
-export const UUID_SCHEMA = { type: "string", format: "uuid", "x-lowercase": true };
+export const UUID_SCHEMA = { type: "string", format: "uuid" };
 export const DATE_SCHEMA = { type: "string", format: "date" };
 export const LATITUDE_SCHEMA = { type: "number", minimum: -90, maximum: 90 };
 export const LONGITUDE_SCHEMA = { type: "number", minimum: -180, maximum: 180 };

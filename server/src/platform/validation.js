@@ -12,17 +12,6 @@ const FIELD_CODES_BY_KEYWORD = {
   maxLength: "too_long",
 };
 
-const LOWERCASE_KEYWORD = {
-  keyword: "x-lowercase",
-  type: "string",
-  schema: false,
-  modifying: true,
-  validate(text, { parentData, parentDataProperty }) {
-    parentData[parentDataProperty] = text.toLowerCase();
-    return true;
-  },
-};
-
 function createAjv(options) {
   return new Ajv({
     ...options,
@@ -30,7 +19,6 @@ function createAjv(options) {
     useDefaults: true,
     removeAdditional: true,
     formats: { uuid: UUID_PATTERN, date: isValidDate },
-    keywords: [LOWERCASE_KEYWORD],
   });
 }
 
@@ -39,10 +27,22 @@ const bodyAjv = createAjv({ coerceTypes: false });
 // "1e999" is coerced to Infinity, for which strictNumbers would skip `minimum` and `maximum`.
 const stringAjv = createAjv({ coerceTypes: true, strictNumbers: false });
 
+/** The server compares UUIDs as strings with those of PostgreSQL, which are in lower case. */
+function lowercaseUuids(params) {
+  const entries = Object.entries(params).map(([name, value]) => [
+    name,
+    UUID_PATTERN.test(value) ? value.toLowerCase() : value,
+  ]);
+  return Object.fromEntries(entries);
+}
+
 /** Ajv compiles and caches `schema` at its first use, which keeps that cost out of start-up. */
 export function compileValidator({ schema, httpPart }) {
   const ajv = httpPart === "body" ? bodyAjv : stringAjv;
-  return (value) => ajv.validate(schema, value) || { error: ajv.errors };
+  return function validateValue(value) {
+    if (!ajv.validate(schema, value)) return { error: ajv.errors };
+    return { value: httpPart === "params" ? lowercaseUuids(value) : value };
+  };
 }
 
 /** Replaces the messages of Ajv that do not say what is expected. */
