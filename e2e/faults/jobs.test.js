@@ -3,6 +3,7 @@ import { afterEach, test } from "node:test";
 import { unlockStaleJobs } from "@kolikry/server/src/platform/jobs.js";
 import { enqueueVerdictSms } from "@kolikry/server/src/sms/service.js";
 import { createCourier } from "@kolikry/server/test/support/courierFixtures.js";
+import { waitForBlockedStatements } from "@kolikry/server/test/support/locks.js";
 import { waitUntil } from "@kolikry/server/test/support/waitUntil.js";
 import sql from "sql-template-tag";
 import { terminateDatabaseConnections } from "../support/cluster.js";
@@ -41,11 +42,7 @@ function endJobWithCutConnection(gatewayStatus) {
   return database.runTransaction(async (transaction) => {
     await transaction.executeStatement(sql`SELECT FROM graphile_worker._private_jobs FOR UPDATE`);
     answerGatewayRequests(gatewayStatus);
-    await waitUntil(() =>
-      database.queryRow(sql`
-        SELECT pid FROM pg_stat_activity
-        WHERE datname = current_database() AND wait_event_type = 'Lock'`),
-    );
+    await waitForBlockedStatements(database, 1);
     await terminateDatabaseConnections(cluster);
   });
 }

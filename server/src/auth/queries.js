@@ -1,6 +1,6 @@
 import sql from "sql-template-tag";
 import { acquireAdvisoryLock } from "../platform/advisoryLocks.js";
-import { createBatchedLookup } from "../platform/batchedLookup.js";
+import { createBatchedLookup } from "../platform/batching.js";
 import { insertRow, updateRow } from "../platform/rows.js";
 
 /** Serializes the verifications of `phone` and returns its current code, or null. */

@@ -1,5 +1,5 @@
 import sql from "sql-template-tag";
-import { createBatchedLookup } from "../platform/batchedLookup.js";
+import { createBatchedLookup } from "../platform/batching.js";
 import { createDateRangeCondition } from "../platform/dateRanges.js";
 import { queryPage } from "../platform/pagination.js";
 import { insertRow, updateRow } from "../platform/rows.js";

@@ -1,5 +1,5 @@
 import sql from "sql-template-tag";
-import { createBatchedLookup } from "../platform/batchedLookup.js";
+import { createBatchedLookup } from "../platform/batching.js";
 import { insertRow, updateRow } from "../platform/rows.js";
 
 export function insertOffer(client, values) {

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { describe, it } from "node:test";
 import sql from "sql-template-tag";
-import { createBatchedLookup } from "../src/platform/batchedLookup.js";
+import { createBatchedLookup } from "../src/platform/batching.js";
 import { setUpTestServer } from "./support/setUpTestServer.js";
 
 const testServer = setUpTestServer();
